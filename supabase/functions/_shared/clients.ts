@@ -1,0 +1,17 @@
+import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-js';
+import type { Database } from './domain/database.types.ts';
+import { refusalFromDatabase } from './domain/refusal.ts';
+
+export function clientWithKey(key: string) {
+  return createClient<Database>(Deno.env.get('SUPABASE_URL')!, key, {
+    auth: { persistSession: false, autoRefreshToken: false },
+  });
+}
+
+export const service = clientWithKey(Deno.env.get('SUPABASE_SERVICE_ROLE_KEY')!);
+
+export async function resultOf<T>(call: PromiseLike<PostgrestSingleResponse<T>>): Promise<T> {
+  const { data, error } = await call;
+  if (error) throw refusalFromDatabase(error) ?? new Error(error.message);
+  return data;
+}
