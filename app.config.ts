@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'id.regu.app';
+const BLACK = '#000000';
+const PAGE = '#E0E0E0';
+const ACCENT = '#FFA500';
+
+const purposes = {
+  en: {
+    NSLocationWhenInUseUsageDescription: 'Regu records where you clock in and out.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'From clock-in until clock-out, Regu shows your position to your managers, also while the app is closed.',
+    NSCameraUsageDescription: 'Regu uses the camera for your clock-in selfie.',
+  },
+  id: {
+    NSLocationWhenInUseUsageDescription: 'Regu mencatat lokasi absen masuk dan absen pulang Anda.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Sejak absen masuk hingga absen pulang, Regu menunjukkan posisi Anda kepada manajer, juga saat aplikasi ditutup.',
+    NSCameraUsageDescription: 'Regu memakai kamera untuk selfie absen Anda.',
+  },
+};
+
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
+
+export default {
+  name: 'Regu',
+  slug: 'regu',
+  scheme: 'regu',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  backgroundColor: PAGE,
+  icon: './assets/icon.png',
+  locales: { en: { ios: purposes.en }, id: { ios: purposes.id } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    // A restored backup would put one phone's session and outbox on another.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLACK },
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'],
+  },
+  web: { favicon: './assets/favicon.png', output: 'single' },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  plugins: [
+    'expo-font',
+    ['expo-localization', { supportedLocales: ['id', 'en'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: purposes.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          purposes.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: purposes.en.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+  ],
+} satisfies ExpoConfig;

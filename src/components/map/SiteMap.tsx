@@ -1,0 +1,109 @@
+import { useMemo, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/kit';
+import { useT } from '@/locales';
+import { theme } from '@/theme';
+import type { ProjectPlace } from '@domain/geo';
+import type { Fix } from '@domain/tracking/fix';
+import { Canvas } from './Canvas';
+import { Scale } from './Scale';
+import {
+  type Area,
+  boundsAround,
+  type MapLine,
+  type MapPin,
+  type Scene,
+  sitesOf,
+  type Viewport,
+} from './scene';
+import { siteLabels } from './site-labels';
+
+const NO_LINES: MapLine[] = [];
+
+interface Props {
+  /** What to bring into view. The map moves only when `frameKey` changes, so it never fights a drag. */
+  frame: Area[];
+  frameKey: string;
+  projects: ProjectPlace[];
+  pins: (viewport: Viewport) => MapPin[];
+  lines?: MapLine[];
+  /** Drawn as the circle that it may be anywhere in. */
+  uncertain?: Fix | null;
+  /** A preview cannot be moved. */
+  preview?: boolean;
+}
+
+/** Every map in the app: project sites and a scale, under the screen's own pins and lines. */
+export function SiteMap({
+  frame,
+  frameKey,
+  projects,
+  pins,
+  lines = NO_LINES,
+  uncertain,
+  preview,
+}: Props) {
+  const t = useT();
+  const [size, setSize] = useState<LayoutRectangle>();
+  const [viewport, setViewport] = useState<Viewport>();
+  const reframed = () => ({ key: frameKey, bounds: boundsAround(frame) });
+  const [framed, setFramed] = useState(reframed);
+  if (framed.key !== frameKey) setFramed(reframed());
+
+  const sites = useMemo(() => sitesOf(projects), [projects]);
+  const circles = useMemo(
+    (): Scene['circles'] => [
+      ...sites.map((site) => ({ ...site, kind: 'site' as const })),
+      ...(uncertain?.acc
+        ? [{ ...uncertain, id: 'accuracy', kind: 'accuracy' as const, radiusM: uncertain.acc }]
+        : []),
+    ],
+    [sites, uncertain],
+  );
+
+  return (
+    <View
+      style={styles.map}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      testID="map"
+    >
+      {size && (
+        <View style={[StyleSheet.absoluteFill, preview && styles.preview]}>
+          <Canvas
+            width={size.width}
+            height={size.height}
+            bounds={framed.bounds}
+            padding={preview ? 32 : 56}
+            circles={circles}
+            lines={lines}
+            pins={viewport ? [...siteLabels(sites, viewport), ...pins(viewport)] : []}
+            interactive={!preview}
+            onViewport={setViewport}
+          />
+        </View>
+      )}
+      {viewport && <Scale zoom={viewport.zoom} />}
+      {!preview && (
+        <View style={styles.fit}>
+          <IconButton
+            icon="scan-outline"
+            label={t('map.fit')}
+            onPress={() => setFramed(reframed())}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: theme.map.ground },
+  preview: { pointerEvents: 'none' },
+  fit: {
+    position: 'absolute',
+    top: theme.space(1.5),
+    right: theme.space(2),
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.card,
+  },
+});

@@ -1,0 +1,7 @@
+import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
+
+export function buzz() {
+  if (Platform.OS !== 'web')
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}

@@ -1,0 +1,21 @@
+export const members = {
+  title: 'Users',
+  search: 'Search by name or e-mail',
+  name: 'Name',
+  role: 'Role',
+  inactive: 'Inactive',
+  invite: 'Invite someone',
+  giveAccess: 'Give access',
+  invited: '{{name}} can sign in now',
+  invitedHelp: 'Tell them to open Regu, type {{email}} and tap “Sign in with a code”.',
+  inviteAnother: 'Invite another',
+  inviteCrew: 'Invite your crew',
+  inviteCrewHelp: 'All they need is an e-mail address',
+  roles: { admin: 'Admin', manager: 'Manager', worker: 'Worker' },
+  roleHelp: {
+    admin: 'Does all that a manager does, and gives access',
+    manager: 'Sees the live map and closes shifts',
+    worker: 'Clocks in and sees their own shifts',
+  },
+  refusals: { already_member: 'Somebody in your company already has this e-mail.' },
+};

@@ -1,0 +1,21 @@
+export const members = {
+  title: 'Pengguna',
+  search: 'Cari nama atau email',
+  name: 'Nama',
+  role: 'Peran',
+  inactive: 'Nonaktif',
+  invite: 'Undang anggota',
+  giveAccess: 'Beri akses',
+  invited: '{{name}} sudah bisa masuk',
+  invitedHelp: 'Minta ia membuka Regu, mengetik {{email}}, lalu mengetuk “Masuk dengan kode”.',
+  inviteAnother: 'Undang lagi',
+  inviteCrew: 'Undang tim Anda',
+  inviteCrewHelp: 'Cukup dengan alamat email',
+  roles: { admin: 'Admin', manager: 'Manajer', worker: 'Pekerja' },
+  roleHelp: {
+    admin: 'Semua tugas manajer, dan memberi akses',
+    manager: 'Melihat peta tim dan menutup shift',
+    worker: 'Absen dan melihat shift sendiri',
+  },
+  refusals: { already_member: 'Email ini sudah dipakai anggota perusahaan Anda.' },
+};

@@ -1,0 +1,42 @@
+import { Card, ChoiceField, SubmitButton, TextField, useForm } from '@/components/kit';
+import { setCreatingCompany, useOpenMembership } from '@/context/session';
+import { useCreateCompany } from '@/hooks/account';
+import { useT } from '@/locales';
+import { companyForm } from '@domain/account';
+import { TIMEZONES } from '@domain/time';
+import { EntryLayout } from './EntryLayout';
+
+export function NewCompanyScreen() {
+  const t = useT();
+  const adminName = useOpenMembership()?.name ?? '';
+  const form = useForm(
+    companyForm,
+    { name: '', adminName, npwp: '', timezone: 'WIB' },
+    useCreateCompany(),
+  );
+
+  return (
+    <EntryLayout
+      title={t('account.yourCompany')}
+      text={t('account.yourCompanyHelp')}
+      back={() => setCreatingCompany(false)}
+      footer={<SubmitButton form={form} label={t('account.createCompany')} />}
+    >
+      <Card>
+        <TextField form={form} name="name" kind="name" label={t('account.companyName')} />
+        <TextField form={form} name="adminName" kind="name" label={t('account.yourName')} />
+        <TextField form={form} name="npwp" kind="digits" label={t('account.npwp')} />
+        <ChoiceField
+          form={form}
+          name="timezone"
+          label={t('account.timezone')}
+          choices={TIMEZONES.map((zone) => ({
+            value: zone,
+            label: zone,
+            detail: t(`account.timezones.${zone}`),
+          }))}
+        />
+      </Card>
+    </EntryLayout>
+  );
+}

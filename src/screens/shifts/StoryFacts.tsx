@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { Figures, Notice } from '@/components/kit';
+import type { Story } from '@/hooks/shifts';
+import { useT } from '@/locales';
+import { useFormat } from '@/locales/format';
+import { isTrackingOn } from '@domain/shifts';
+import { timeOnSite } from '@domain/tracking/route';
+import { Timeline } from './Timeline';
+
+// Memoised, as a replay draws the screen around it ten times a second.
+export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) {
+  const t = useT();
+  const format = useFormat();
+  const { route, until, tracking, pathAccess } = story;
+  const site = story.project?.site;
+  const isOff = !isTrackingOn(tracking);
+  const isMeasured = pathAccess === 'shown' && (!isOff || route.sightings.length > 1);
+
+  return (
+    <>
+      <Figures
+        figures={[
+          { label: t('shifts.duration'), value: format.duration(until - story.clockInAt) },
+          {
+            label: t('map.states.onSite'),
+            value: site && isMeasured ? format.duration(timeOnSite(route, site, until)) : '–',
+          },
+          {
+            label: t('shifts.distance'),
+            value: isMeasured ? format.distance(route.distanceM) : '–',
+          },
+        ]}
+      />
+      {isOff && (
+        <Notice
+          tone="warning"
+          title={t('map.states.trackingOff')}
+          text={t(`shifts.offBecause.${tracking}`)}
+        />
+      )}
+      {story.flags.map((flag) => (
+        <Notice
+          key={flag}
+          tone="warning"
+          title={t(`shifts.flags.${flag}.title`)}
+          text={t(`shifts.flags.${flag}.text`)}
+        />
+      ))}
+      {pathAccess !== 'shown' && <Notice text={t(`shifts.path.${pathAccess}`)} />}
+      <Timeline story={story} />
+    </>
+  );
+});

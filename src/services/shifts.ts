@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { point, projectPlace } from '@domain/geo';
+import { shiftFlag, shiftStatus, shiftSummary, trackingMode } from '@domain/shifts';
+import type { Period } from '@domain/time';
+import { rpc, saved } from './call';
+
+const shiftStory = z.object({
+  now: z.number(),
+  id: z.string(),
+  member: z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() }),
+  project: projectPlace.nullable(),
+  status: shiftStatus,
+  flags: z.array(shiftFlag),
+  tracking: trackingMode,
+  selfiePath: z.string().nullable(),
+  clockInAt: z.number(),
+  clockInReceivedAt: z.number(),
+  clockInPlace: point.nullable(),
+  clockOutAt: z.number().nullable(),
+  clockOutPlace: point.nullable(),
+  closedBy: z.string().nullable(),
+  claimedClockOutAt: z.number().nullable(),
+  pathAccess: z.enum(['shown', 'hidden', 'deleted']),
+  trackingChanges: z.array(z.object({ at: z.number(), mode: trackingMode })),
+  pings: z.array(z.tuple([z.number(), z.number(), z.number(), z.number().nullable()])),
+});
+
+const shiftHistory = z.array(shiftSummary);
+
+export type ShiftStory = z.output<typeof shiftStory>;
+
+export const fetchShiftStory = (shiftId: string) =>
+  rpc('shift_story', { p_shift: shiftId }, shiftStory);
+
+export const fetchShiftHistory = (memberId: string, { from, to }: Period) =>
+  rpc('shift_history', { p_member: memberId, p_from: from, p_to: to }, shiftHistory);
+
+export const closeShift = (shiftId: string) => rpc('close_shift', { p_shift: shiftId }, saved);

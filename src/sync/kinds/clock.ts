@@ -1,0 +1,23 @@
+import { readKeptFile } from '@/device/files';
+import { sendClockIn, sendClockOut } from '@/services/clock';
+import { uploadFile } from '@/services/files';
+import { sendConsent, sendPings, sendTrackingChange } from '@/services/tracking';
+import { Refusal } from '@domain/refusal';
+import { queuedKind } from './kind';
+
+export const clockKinds = {
+  clockIn: queuedKind({ role: 'action', send: sendClockIn }),
+  clockOut: queuedKind({ role: 'action', send: sendClockOut }),
+  pings: queuedKind({ role: 'upkeep', send: sendPings }),
+  trackingChange: queuedKind({ role: 'upkeep', send: sendTrackingChange }),
+  consent: queuedKind({ role: 'upkeep', send: sendConsent }),
+  selfie: queuedKind<{ file: string; path: string }>({
+    role: 'part',
+    file: ({ file }) => file,
+    async send({ file, path }) {
+      const bytes = await readKeptFile(file);
+      if (!bytes) throw new Refusal('file_lost');
+      await uploadFile(path, bytes, 'image/jpeg');
+    },
+  }),
+};

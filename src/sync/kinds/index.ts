@@ -1,0 +1,15 @@
+import type { OutboxItem } from '@/db/outbox';
+import { clockKinds } from './clock';
+import type { QueuedKind } from './kind';
+
+const KINDS = {
+  ...clockKinds,
+};
+
+export type KindName = keyof typeof KINDS;
+export type PayloadOf<Name extends KindName> = Parameters<(typeof KINDS)[Name]['send']>[0];
+export type Queued<Name extends KindName = KindName> = {
+  [Each in Name]: OutboxItem<Each, PayloadOf<Each>>;
+}[Name];
+
+export const kindNamed = (name: string): QueuedKind<unknown> => KINDS[name as KindName];
