@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const APP_ID = 'id.regu.app';
 const BLACK = '#000000';
@@ -22,7 +23,7 @@ const purposes = {
 
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
 
-export default {
+const config = {
   name: 'Regu',
   slug: 'regu',
   scheme: 'regu',
@@ -80,3 +81,20 @@ export default {
     ],
   ],
 } satisfies ExpoConfig;
+
+// Two libraries ask for these on every app's behalf. Regu has no background fetch and no push.
+const withoutBackgroundFetch: ConfigPlugin = (app) =>
+  withInfoPlist(app, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter(
+      (mode) => mode !== 'fetch',
+    );
+    return mod;
+  });
+
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+export default withoutPush(withoutBackgroundFetch(config));

@@ -17,8 +17,12 @@ function isDetour(from: Fix, stretch: Stretch, to: Fix) {
   return stretch.length === 1 && quickestStep <= MINUTE && back > 4 * metresBetween(from, to);
 }
 
-/** At either end of a path there is one neighbour to go by, and the briefer side is the wrong one. */
-function dropWrongEnds(pings: Fix[]) {
+/** Nothing comes before the first ping to doubt it by. */
+const isFalseStart = (stretch: Stretch, after: Stretch) =>
+  stretch.length === 1 && after.length > 1 && isLeap(first(stretch), first(after));
+
+/** Of two places that cannot both be true, the one that was held only briefly is wrong. */
+function dropImpossible(pings: Fix[]) {
   const parts = splitWhere(pings, isImpossible);
   const longest = Math.max(...parts.map(duration));
   return parts.filter((part) => duration(part) >= Math.min(longest, 30 * MINUTE)).flat();
@@ -31,7 +35,10 @@ export function dropDetours(pings: Fix[]): Fix[] {
   stretches.forEach((stretch, index) => {
     const before = kept.at(-1);
     const after = stretches[index + 1];
-    if (!before || !after || !isDetour(last(before), stretch, first(after))) kept.push(stretch);
+    const isSpike =
+      after &&
+      (before ? isDetour(last(before), stretch, first(after)) : isFalseStart(stretch, after));
+    if (!isSpike) kept.push(stretch);
   });
-  return dropWrongEnds(kept.flat());
+  return dropImpossible(kept.flat());
 }

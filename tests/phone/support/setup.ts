@@ -1,0 +1,5 @@
+Object.assign(globalThis, globalThis.nodeNetwork);
+
+// A killed app leaves its timeouts behind, which must not keep the run alive.
+const { setTimeout: start } = globalThis;
+globalThis.setTimeout = (...args) => start(...args).unref();
