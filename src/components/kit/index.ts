@@ -6,7 +6,7 @@ export { Chip, Chips } from './Chips';
 export { ChoiceField, ChoiceSheet } from './Choices';
 export { Empty } from './Empty';
 export { Figures } from './Figures';
-export { type Form, FormError, SubmitButton, useForm } from './form';
+export { SubmitButton, useForm } from './form';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { Fill, Inline, Stack, useIsDesk } from './layout';
 export { ListScreen } from './ListScreen';

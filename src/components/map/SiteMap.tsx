@@ -10,9 +10,11 @@ import { Scale } from './Scale';
 import {
   type Area,
   boundsAround,
+  cornersOf,
   type MapLine,
   type MapPin,
   type Scene,
+  showsAll,
   sitesOf,
   type Viewport,
 } from './scene';
@@ -21,7 +23,7 @@ import { siteLabels } from './site-labels';
 const NO_LINES: MapLine[] = [];
 
 interface Props {
-  /** What to bring into view. The map moves only when `frameKey` changes, so it never fights a drag. */
+  /** What to keep in view. Once the user zooms in or drags away, only a new `frameKey` moves the map. */
   frame: Area[];
   frameKey: string;
   projects: ProjectPlace[];
@@ -48,7 +50,9 @@ export function SiteMap({
   const [viewport, setViewport] = useState<Viewport>();
   const reframed = () => ({ key: frameKey, bounds: boundsAround(frame) });
   const [framed, setFramed] = useState(reframed);
-  if (framed.key !== frameKey) setFramed(reframed());
+  const hasLostSomething =
+    viewport && showsAll(viewport, cornersOf(framed.bounds)) && !showsAll(viewport, frame);
+  if (framed.key !== frameKey || hasLostSomething) setFramed(reframed());
 
   const sites = useMemo(() => sitesOf(projects), [projects]);
   const circles = useMemo(

@@ -61,6 +61,14 @@ export function boundsAround(areas: Area[]): Bounds {
   return [minLng, minLat, maxLng, maxLat];
 }
 
+export const cornersOf = ([west, south, east, north]: Bounds): Point[] => [
+  { lng: west, lat: south },
+  { lng: east, lat: north },
+];
+
+export const showsAll = ({ bounds: [west, south, east, north] }: Viewport, points: Point[]) =>
+  points.every(({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north);
+
 export function viewportOf(bounds: Bounds, widthPx: number): Viewport {
   const [west, , east] = bounds;
   return { bounds, zoom: Math.log2((360 * widthPx) / TILE_SIZE / (east - west)) };
