@@ -20,15 +20,24 @@ export function readTrace(file: string): Fix[] {
   });
   const headings = names.map((name) => name.toLowerCase().replace(' ', '_'));
 
-  return rows.map((row, index) => {
+  const fixes = rows.map((row, index) => {
     const [at, lat, lng, acc] = COLUMNS.map((column) => {
       const cell = row[headings.indexOf(column)] ?? '';
       if (cell === '' && column === 'accuracy_m') return null;
-      if (!/^[-+]?\d+([.,]\d+)?$/.test(cell)) {
+      // A timestamp with an exponent has been rounded by a spreadsheet.
+      if (
+        !(column === 'timestamp_ms' ? /^\d+([.,]\d+)?$/ : /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i).test(
+          cell,
+        )
+      ) {
         throw new Error(`Row ${index + 1}: ${column} is "${cell}", which is not a plain number.`);
       }
       return Number(cell.replace(',', '.'));
     }) as [number, number, number, number | null];
     return { at, lat, lng, acc };
   });
+  if (fixes.some(({ at }) => at > 1e9) && fixes.every(({ at }) => at < 1e10)) {
+    throw new Error('timestamp_ms holds seconds. Multiply it by 1000.');
+  }
+  return fixes;
 }
