@@ -2,7 +2,15 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { createContext, use, useMemo } from 'react';
-import { calendarDate, type Day, HOUR, MINUTE, type Timezone, wallClock } from '@domain/time';
+import {
+  calendarDate,
+  type Day,
+  HOUR,
+  MINUTE,
+  type Period,
+  type Timezone,
+  wallClock,
+} from '@domain/time';
 import { i18n, type Language, useLanguage } from '.';
 
 const STYLES = {
@@ -23,6 +31,13 @@ function formatter(language: Language, zone: Timezone) {
     zonedTime: moment(`${time} '${zone}'`),
     dateTime: moment(`d MMM, ${time}`),
     span: (from: number, to: number) => `${moment(time)(from)}–${moment(time)(to)}`,
+    clock: (hoursAndMinutes: string) => hoursAndMinutes.replace(':', time.charAt(2)),
+    date: date('d MMM yyyy'),
+    fullDay: date('EEEE, d MMM yyyy'),
+    period: ({ from, to }: Period) =>
+      from === to
+        ? date('d MMM yyyy')(to)
+        : `${date(from.slice(0, 7) === to.slice(0, 7) ? 'd' : 'd MMM')(from)}–${date('d MMM yyyy')(to)}`,
     longDay: date('EEEE, d MMMM'),
     shortDay: date('EEE, d MMM'),
     weekday: date('EEE'),

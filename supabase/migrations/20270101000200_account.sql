@@ -1,6 +1,9 @@
 create type public.timezone as enum ('WIB', 'WITA', 'WIT');
 create type public.member_role as enum ('admin', 'manager', 'worker');
-create type public.permission as enum ('clock', 'map', 'attendance');
+create type public.permission as enum (
+  'clock', 'crewClock', 'map', 'attendance', 'schedule', 'leaveApprove',
+  'projects', 'projectsManage', 'stockUse', 'stockManage', 'stockAdjust'
+);
 
 create table public.companies (
   id uuid primary key default gen_random_uuid(),
@@ -8,6 +11,11 @@ create table public.companies (
   npwp text check (npwp ~ '^\d{15,16}$'),
   timezone public.timezone not null,
   currency text not null default 'IDR' check (currency = 'IDR'),
+  -- ISO weekdays, Monday being 1.
+  working_days smallint[] not null default '{1,2,3,4,5,6}' check (working_days <@ '{1,2,3,4,5,6,7}'),
+  -- Null until the admin has chosen, which counts as none.
+  unpaid_break_minutes integer check (unpaid_break_minutes between 0 and 240),
+  approval_threshold bigint not null default 1000000 check (approval_threshold >= 0),
   ping_retention_days integer not null default 90 check (ping_retention_days between 7 and 365),
   created_at timestamptz not null default now()
 );

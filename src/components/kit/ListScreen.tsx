@@ -3,13 +3,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { theme } from '@/theme';
 import { Empty, type EmptyProps } from './Empty';
 import { Stack } from './layout';
-import { Loaded, type Reading } from './Loaded';
+import { Loaded } from './Loaded';
 import { usePullToRefresh } from './refresh';
 import { Divider } from './Row';
 import { columnStyle, Screen, type ScreenProps } from './Screen';
 
 interface Props<Item> extends Omit<ScreenProps, 'children' | 'fill'> {
-  query: Reading;
   items: Item[];
   row: (item: Item) => ReactElement;
   /** Scrolls away above the rows. */
@@ -28,41 +27,40 @@ export function ListScreen<Item extends { id: string }>({
   ...screen
 }: Props<Item>) {
   const refreshControl = usePullToRefresh(screen.query);
+  const list = (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      windowSize={7}
+      contentContainerStyle={[columnStyle(screen.width), styles.content]}
+      ListHeaderComponent={
+        header ? (
+          <Stack gap={1.5} style={styles.header}>
+            {header}
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={<Empty {...empty} />}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {row(item)}
+        </View>
+      )}
+    />
+  );
   return (
     <Screen fill {...screen}>
-      <Loaded query={screen.query}>
-        {() => (
-          <FlatList
-            tabIndex={0}
-            data={items}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            onEndReached={onEndReached}
-            windowSize={7}
-            contentContainerStyle={[columnStyle(screen.width), styles.content]}
-            ListHeaderComponent={
-              header ? (
-                <Stack gap={1.5} style={styles.header}>
-                  {header}
-                </Stack>
-              ) : null
-            }
-            ListEmptyComponent={<Empty {...empty} />}
-            renderItem={({ item, index }) => (
-              <View
-                style={[
-                  styles.row,
-                  index === 0 && styles.first,
-                  index === items.length - 1 && styles.last,
-                ]}
-              >
-                {index > 0 && <Divider />}
-                {row(item)}
-              </View>
-            )}
-          />
-        )}
-      </Loaded>
+      {screen.query ? <Loaded query={screen.query}>{() => list}</Loaded> : list}
     </Screen>
   );
 }

@@ -19,9 +19,21 @@ interface Props {
   onPress?: () => void;
   /** Makes it one of several choices. */
   chosen?: boolean;
+  /** More than one of them can be chosen. */
+  several?: boolean;
 }
 
-export function Row({ title, detail, icon, leading, badge, trailing, onPress, chosen }: Props) {
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  badge,
+  trailing,
+  onPress,
+  chosen,
+  several,
+}: Props) {
   const details = [detail].flat().filter(Boolean).join(' · ');
   const isChoice = chosen !== undefined;
   const mark = isChoice ? (
@@ -53,7 +65,7 @@ export function Row({ title, detail, icon, leading, badge, trailing, onPress, ch
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touch
-      role={isChoice ? 'radio' : 'button'}
+      role={isChoice ? (several ? 'checkbox' : 'radio') : 'button'}
       aria-checked={chosen}
       onPress={onPress}
       style={styles.row}

@@ -9,6 +9,13 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
+  text: { autoCapitalize: 'sentences' },
+  note: {
+    autoCapitalize: 'sentences',
+    multiline: true,
+    style: { minHeight: 96, verticalAlign: 'top' },
+  },
+  verbatim: VERBATIM,
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel' },
   digits: { inputMode: 'numeric' },
@@ -39,7 +46,7 @@ export function TextField<Values extends FieldValues>({
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={preset.multiline ? undefined : form.submit}
         invalid={Boolean(problem)}
         secureTextEntry={isSecret && !revealed}
         trailing={

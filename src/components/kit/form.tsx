@@ -46,7 +46,17 @@ export function useForm<Input extends FieldValues, Output>(
   }
 
   const control = fields.control as Form<Input>['control'];
-  return { fields, control, submit, error, setError, busy: fields.formState.isSubmitting };
+  const { isSubmitting: busy, isDirty: unsaved } = fields.formState;
+  return {
+    fields,
+    control,
+    submit,
+    error,
+    setError,
+    busy,
+    unsaved,
+    isSaving: () => saving.current,
+  };
 }
 
 export interface FieldProps<Input extends FieldValues> {
@@ -90,7 +100,7 @@ export function Labelled({ label, hint, problem, children }: LabelledProps) {
   );
 }
 
-type Submitting = Omit<Form<FieldValues>, 'control'>;
+export type Submitting = Omit<Form<FieldValues>, 'control'>;
 
 export function FormError({ form }: { form: Submitting }) {
   const t = useT();

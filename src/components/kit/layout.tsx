@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { theme } from '@/theme';
 
@@ -17,4 +18,20 @@ export function Inline({ gap = 1.5, style, ...props }: Props) {
 
 export function Fill({ gap = 0, style, ...props }: Props) {
   return <Stack gap={gap} {...props} style={[{ flex: 1, minWidth: 0 }, style]} />;
+}
+
+/** Two columns at a desk, and one after the other on a phone. */
+export function Columns({ side, children }: { side: ReactNode; children: ReactNode }) {
+  const isDesk = useIsDesk();
+  const column = isDesk && { flex: 1, minWidth: 0 };
+  return (
+    <Stack gap={isDesk ? 2 : 1.5} style={isDesk && { flexDirection: 'row' }}>
+      <Stack gap={1.5} style={column}>
+        {children}
+      </Stack>
+      <Stack gap={1.5} style={column}>
+        {side}
+      </Stack>
+    </Stack>
+  );
 }

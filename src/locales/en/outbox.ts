@@ -18,14 +18,7 @@ export const outbox = {
   discardShiftHelp:
     'Its clock-out, selfie and positions go with it, and these hours will not count.',
   confirmDiscard: 'Yes, discard',
-  kinds: {
-    clockIn: 'Clock-in',
-    clockOut: 'Clock-out',
-    selfie: 'Clock-in selfie',
-    pings: 'Positions',
-    trackingChange: 'Tracking status',
-    consent: 'Consent',
-  },
+  kinds: { clockIn: 'Clock-in', clockOut: 'Clock-out', pings: 'Positions' },
   refusals: {
     storage_full:
       'This phone’s storage is full, so Regu cannot save. Free some space and try again.',

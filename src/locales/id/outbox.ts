@@ -18,14 +18,7 @@ export const outbox = {
   discardShiftHelp:
     'Absen pulang, selfie, dan posisinya ikut terbuang, dan jam kerja ini tidak dihitung.',
   confirmDiscard: 'Ya, buang',
-  kinds: {
-    clockIn: 'Absen masuk',
-    clockOut: 'Absen pulang',
-    selfie: 'Selfie absen',
-    pings: 'Titik posisi',
-    trackingChange: 'Status pelacakan',
-    consent: 'Persetujuan',
-  },
+  kinds: { clockIn: 'Absen masuk', clockOut: 'Absen pulang', pings: 'Titik posisi' },
   refusals: {
     storage_full:
       'Penyimpanan HP penuh, jadi Regu tidak bisa menyimpan. Kosongkan ruang, lalu coba lagi.',

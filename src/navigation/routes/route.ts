@@ -17,3 +17,5 @@ export interface Route {
   /** Puts it in the side rail. On a phone it is a tab for those roles, and under More for others. */
   module?: { icon: FilledIcon; tabFor?: readonly Role[] };
 }
+
+export type RouteTable = Record<string, Route>;

@@ -1,10 +1,15 @@
-import { Fill, Inline, Logo, Screen, useIsDesk } from '@/components/kit';
+import { Columns, Logo, Screen, useIsDesk } from '@/components/kit';
 import { UnsentBadge } from '@/components/UnsentBadge';
 import { useMay, useMember } from '@/context/MemberProvider';
 import { useMyDay } from '@/hooks/clock';
 import { useRefreshAll } from '@/hooks/data';
 import { useT } from '@/locales';
+import { ApprovalsCard } from '@/screens/approvals/ApprovalsCard';
+import { TodayCard } from '@/screens/attendance/TodayCard';
 import type { ClockParts } from '@/screens/clock/DayCard';
+import { InboxBell } from '@/screens/inbox/InboxBell';
+import { MyTasksCard } from '@/screens/projects/MyTasksCard';
+import { ComingDays } from '@/screens/schedule/ComingDays';
 import { CrewCard } from './CrewCard';
 import { NextSteps } from './NextSteps';
 import { Warnings } from './Warnings';
@@ -17,12 +22,22 @@ export function HomeLayout({ card, action, children }: ClockParts) {
   const { data, error, dataUpdatedAt } = useMyDay();
   const refetch = useRefreshAll();
   const isAdmin = useMay('admin');
+  const isWorker = member.role === 'worker';
   const seesCrew = useMay('map');
 
   const overview = (
     <>
       {isAdmin && <NextSteps />}
       {seesCrew && <CrewCard />}
+      <TodayCard />
+      <ApprovalsCard />
+    </>
+  );
+  const own = (
+    <>
+      <MyTasksCard />
+      {children}
+      <ComingDays />
     </>
   );
 
@@ -30,28 +45,35 @@ export function HomeLayout({ card, action, children }: ClockParts) {
     <Screen
       title={isDesk ? t('app.greeting', { name: member.name }) : <Logo />}
       subtitle={isDesk ? member.company.name : undefined}
-      actions={<UnsentBadge />}
+      actions={
+        <>
+          <UnsentBadge />
+          <InboxBell />
+        </>
+      }
       query={{ data, error, dataUpdatedAt, refetch }}
       width="columns"
       footer={!isDesk && action}
     >
       <Warnings />
       {isDesk ? (
-        <Inline gap={2} style={{ alignItems: 'flex-start' }}>
-          <Fill gap={1.5}>
-            {card}
-            {action}
-          </Fill>
-          <Fill gap={1.5}>
-            {overview}
-            {children}
-          </Fill>
-        </Inline>
+        <Columns
+          side={
+            <>
+              {overview}
+              {isWorker && own}
+            </>
+          }
+        >
+          {card}
+          {action}
+          {!isWorker && own}
+        </Columns>
       ) : (
         <>
           {overview}
           {card}
-          {children}
+          {own}
         </>
       )}
     </Screen>

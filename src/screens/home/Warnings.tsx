@@ -4,6 +4,7 @@ import { useOpen } from '@/hooks/navigation';
 import { useIsStorageFull, useUnsent } from '@/hooks/outbox';
 import { describeRefusal, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { lookOf } from '@/screens/outbox/looks';
 import { CLOCK_TOLERANCE } from '@domain/shifts';
 
 export function Warnings() {
@@ -22,7 +23,7 @@ export function Warnings() {
       {refused?.refusal && (
         <Notice
           tone="bad"
-          title={t('outbox.refusedTitle', { what: t(`outbox.kinds.${refused.kind}`) })}
+          title={t('outbox.refusedTitle', { what: t(lookOf(refused).title) })}
           text={describeRefusal(t, refused.refusal)}
           onPress={() => open('outbox')}
         />

@@ -25,13 +25,13 @@ export function UnsentItem({ item }: { item: Queued }) {
   const { retry, discard } = useOutboxActions();
   const [sheet, setSheet] = useState<'edit' | 'discard'>();
   const close = () => setSheet(undefined);
-  const { icon, detail, Editor } = lookOf(item);
+  const { icon, title, detail, Editor } = lookOf(item);
 
   return (
     <Card gap={0} style={{ paddingVertical: theme.space(0.5) }}>
       <Row
         leading={<IconDisc name={icon} />}
-        title={t(`outbox.kinds.${item.kind}`)}
+        title={t(title)}
         detail={[format.dateTime(recorded(item.at)), detail?.(item)]}
         badge={
           item.refusal ? (

@@ -1,9 +1,15 @@
 import type { OutboxItem } from '@/db/outbox';
+import { attendanceKinds } from './attendance';
+import { projectsKinds } from './projects';
+import { stockKinds } from './stock';
 import { clockKinds } from './clock';
 import type { QueuedKind } from './kind';
 
 const KINDS = {
   ...clockKinds,
+  ...attendanceKinds,
+  ...projectsKinds,
+  ...stockKinds,
 };
 
 export type KindName = keyof typeof KINDS;

@@ -35,3 +35,14 @@ export const oneTimeCode = z
   .string()
   .transform(withoutPunctuation)
   .pipe(z.string().regex(/^\d{6,10}$/, 'code'));
+
+export const optionalText = z.string().trim().max(2000, 'textTooLong');
+
+export const requiredText = optionalText.min(1, 'required');
+
+export const day = z.iso.date('date').regex(/^20/, 'date');
+
+export const clockTime = z.iso.time({ precision: -1, error: 'time' });
+
+/** The id of something picked from a list. */
+export const chosenId = z.guid('required');

@@ -5,10 +5,21 @@ export type Permission = Enums<'permission'>;
 
 export const ROLES = Constants.public.Enums.member_role;
 
+const WORKER: Permission[] = ['clock', 'projects', 'stockUse'];
+
 export const DEFAULT_PERMISSIONS: Record<Role, readonly Permission[]> = {
   admin: Constants.public.Enums.permission,
-  manager: ['clock', 'map', 'attendance'],
-  worker: ['clock'],
+  manager: [
+    ...WORKER,
+    'crewClock',
+    'map',
+    'attendance',
+    'schedule',
+    'leaveApprove',
+    'projectsManage',
+    'stockManage',
+  ],
+  worker: WORKER,
 };
 
 /** What a screen or an action asks of a member: a permission, or the admin role. */

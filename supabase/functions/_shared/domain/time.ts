@@ -1,7 +1,10 @@
 import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { Constants, type Enums } from './database.types.ts';
 
@@ -37,3 +40,14 @@ export function monthOf(day: Day, monthsAhead = 0): Period {
   const date = addMonths(calendarDate(day), monthsAhead);
   return { from: asDay(startOfMonth(date)), to: asDay(endOfMonth(date)) };
 }
+
+export const dayAfter = (day: Day, days: number) => asDay(addDays(calendarDate(day), days));
+
+/** Monday to Sunday. */
+export function weekOf(day: Day, weeksAhead = 0): Period {
+  const from = dayAfter(asDay(startOfISOWeek(calendarDate(day))), 7 * weeksAhead);
+  return { from, to: dayAfter(from, 6) };
+}
+
+export const daysIn = ({ from, to }: Period) =>
+  eachDayOfInterval({ start: calendarDate(from), end: calendarDate(to) }).map(asDay);

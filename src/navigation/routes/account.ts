@@ -1,0 +1,15 @@
+import { PasswordScreen } from '@/screens/account/PasswordScreen';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import type { RouteTable } from './route';
+
+export const accountRoutes = {
+  settings: {
+    path: 'settings',
+    title: 'account.settings',
+    screen: SettingsScreen,
+    module: { icon: 'settings' },
+  },
+  profile: { path: 'settings/profile', title: 'account.profile', screen: ProfileScreen },
+  password: { path: 'settings/password', title: 'account.password', screen: PasswordScreen },
+} satisfies RouteTable;

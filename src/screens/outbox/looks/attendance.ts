@@ -1,0 +1,3 @@
+import type { Looks } from './look';
+
+export const attendanceLooks: Looks = {};

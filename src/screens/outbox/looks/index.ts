@@ -1,0 +1,11 @@
+import type { Queued } from '@/hooks/outbox';
+import { attendanceLooks } from './attendance';
+import { projectsLooks } from './projects';
+import { stockLooks } from './stock';
+import { clockLooks } from './clock';
+import type { Look } from './look';
+
+const LOOKS = { ...clockLooks, ...attendanceLooks, ...projectsLooks, ...stockLooks };
+
+export const lookOf = (item: Queued) =>
+  (LOOKS[item.kind] ?? { icon: 'cloud-upload-outline', title: 'outbox.title' }) as Look;
