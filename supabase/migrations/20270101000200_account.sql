@@ -2,7 +2,7 @@ create type public.timezone as enum ('WIB', 'WITA', 'WIT');
 create type public.member_role as enum ('admin', 'manager', 'worker');
 create type public.permission as enum (
   'clock', 'crewClock', 'map', 'attendance', 'schedule', 'leaveApprove',
-  'projects', 'projectsManage', 'stockUse', 'stockManage', 'stockAdjust'
+  'projects', 'projectsManage', 'stockUse', 'stockManage', 'stockAdjust', 'payroll'
 );
 
 create table public.companies (
