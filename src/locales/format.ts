@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { createContext, use, useMemo } from 'react';
+import { periodText } from '@domain/period-text';
 import {
   calendarDate,
   type Day,
@@ -34,10 +35,7 @@ function formatter(language: Language, zone: Timezone) {
     clock: (hoursAndMinutes: string) => hoursAndMinutes.replace(':', time.charAt(2)),
     date: date('d MMM yyyy'),
     fullDay: date('EEEE, d MMM yyyy'),
-    period: ({ from, to }: Period) =>
-      from === to
-        ? date('d MMM yyyy')(to)
-        : `${date(from.slice(0, 7) === to.slice(0, 7) ? 'd' : 'd MMM')(from)}–${date('d MMM yyyy')(to)}`,
+    period: (period: Period) => periodText(period, language),
     longDay: date('EEEE, d MMMM'),
     shortDay: date('EEE, d MMM'),
     weekday: date('EEE'),

@@ -51,3 +51,42 @@ begin
 end $$;
 
 grant execute on function public.send_notification to service_role;
+
+create function public.unread_count(p_company uuid) returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  me public.members := private.me(p_company);
+begin
+  return (select to_json(count(*)) from public.notifications where member_id = me.id and read_at is null);
+end $$;
+
+-- Takes a range of ids, so that "mark all read" spares what arrived after the list was read.
+create function public.mark_read(p_company uuid, p_first bigint, p_last bigint) returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  me public.members := private.me(p_company);
+begin
+  update public.notifications set read_at = now()
+  where member_id = me.id and read_at is null and id between p_first and p_last;
+  return 'true';
+end $$;
+
+create function public.inbox_page(p_company uuid, p_search text, p_offset integer, p_limit integer) returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  me public.members := private.me(p_company);
+begin
+  return (
+    select json_build_object('items', coalesce(json_agg(page), '[]'), 'unread', public.unread_count(p_company))
+    from (
+      select n.id::text, title, body, link, private.ms(created_at) as at, read_at is null as "isUnread"
+      from public.notifications n
+      where member_id = me.id
+        and strpos(lower(concat_ws(' ', title ->> 'en', body ->> 'en', title ->> 'id', body ->> 'id')), lower(p_search)) > 0
+      order by n.id desc
+      offset p_offset limit p_limit
+    ) page
+  );
+end $$;
+
+grant execute on function public.unread_count, public.mark_read, public.inbox_page to authenticated;

@@ -1,1 +1,23 @@
-export const approvals = {};
+export const approvals = {
+  title: 'Approvals',
+  waiting: '{{number}} waiting for you',
+  search: 'Search name or note',
+  empty: 'Nothing to decide',
+  emptyHelp: 'New requests appear here and on Home.',
+  approve: 'Approve',
+  reject: 'Reject',
+  approved: 'Request approved',
+  rejected: 'Request rejected',
+  approveTitle: 'Approve {{amount}}?',
+  approveHelp: 'The approval is recorded under your name.',
+  confirmApprove: 'Yes, approve',
+  rejectTitle: 'Reject this request?',
+  reason: 'Reason',
+  reasonHelp: 'Whoever asked will read this.',
+  confirmReject: 'Reject request',
+  refusals: {
+    own_request: 'This is your own request, so someone else decides it.',
+    above_threshold: 'This is above the approval threshold, so an admin decides it.',
+    already_decided: 'This request has already been decided or cancelled.',
+  },
+};

@@ -1,1 +1,23 @@
-export const approvals = {};
+export const approvals = {
+  title: 'Persetujuan',
+  waiting: '{{number}} menunggu Anda',
+  search: 'Cari nama atau catatan',
+  empty: 'Tidak ada yang menunggu',
+  emptyHelp: 'Pengajuan baru muncul di sini dan di Beranda.',
+  approve: 'Setujui',
+  reject: 'Tolak',
+  approved: 'Pengajuan disetujui',
+  rejected: 'Pengajuan ditolak',
+  approveTitle: 'Setujui {{amount}}?',
+  approveHelp: 'Persetujuan ini dicatat atas nama Anda.',
+  confirmApprove: 'Ya, setujui',
+  rejectTitle: 'Tolak pengajuan ini?',
+  reason: 'Alasan',
+  reasonHelp: 'Alasan ini dibaca oleh yang mengajukan.',
+  confirmReject: 'Tolak pengajuan',
+  refusals: {
+    own_request: 'Ini pengajuan Anda sendiri, jadi orang lain yang memutuskan.',
+    above_threshold: 'Nilainya di atas batas persetujuan, jadi admin yang memutuskan.',
+    already_decided: 'Pengajuan ini sudah diputuskan atau dibatalkan.',
+  },
+};

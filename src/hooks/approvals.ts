@@ -1,0 +1,23 @@
+import { useMay } from '@/context/MemberProvider';
+import { decide, fetchApprovals } from '@/services/approvals';
+import { APPROVAL_PERMISSIONS, type ApprovalKind, type Verdict } from '@domain/approvals/decision';
+import { useRead, useWrite } from './data';
+import { usePagedList } from './pages';
+
+export type { Approval } from '@/services/approvals';
+
+export const waitingIn = (counts: { count: number }[]) =>
+  counts.reduce((sum, { count }) => sum + count, 0);
+
+export const useLongestWaiting = () =>
+  useRead(
+    ['longest-waiting'],
+    (companyId) => fetchApprovals({ companyId, search: '', offset: 0, limit: 3 }),
+    { enabled: useMay(...APPROVAL_PERMISSIONS) },
+  );
+
+export const useApprovals = (search: string, kind?: ApprovalKind) =>
+  usePagedList(['approvals', kind], search, (page) => fetchApprovals(page, kind));
+
+export const useDecide = (kind: ApprovalKind, id: string) =>
+  useWrite((verdict: Verdict, { companyId }) => decide({ companyId, kind, id, ...verdict }));

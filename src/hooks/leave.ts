@@ -1,0 +1,32 @@
+import { decide } from '@/services/approvals';
+import {
+  cancelLeave,
+  fetchLeave,
+  fetchLeaveMembers,
+  fetchLeavePage,
+  requestLeave,
+} from '@/services/leave';
+import type { LeaveForm } from '@domain/leave';
+import { useRead, useWrite } from './data';
+import { usePagedList } from './pages';
+
+export type { Leave, LeaveTally } from '@/services/leave';
+
+export const useLeaveList = (search: string, ofTeam: boolean) =>
+  usePagedList(['leave-list', ofTeam], search, (page) => fetchLeavePage(page, ofTeam));
+
+export const useLeave = (id: string) =>
+  useRead(['leave', id], (companyId) => fetchLeave(companyId, id));
+
+export const useLeaveMembers = () => useRead(['leave-members'], fetchLeaveMembers);
+
+/** Leave that is recorded for somebody is a request followed by its approval. Gives its id. */
+export const useSendLeave = ({ approve }: { approve: boolean }) =>
+  useWrite(async (form: LeaveForm, request) => {
+    await requestLeave(form, request);
+    if (approve) await decide({ ...request, kind: 'leave', approve });
+    return request.id;
+  });
+
+export const useCancelLeave = () =>
+  useWrite((id: string, { companyId }) => cancelLeave(companyId, id));

@@ -1,0 +1,69 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useState } from 'react';
+import { Badge, Button, ListScreen, Row, SearchField } from '@/components/kit';
+import { type InboxMessage, useInbox, useMarkRead } from '@/hooks/inbox';
+import { useLanguage, useT } from '@/locales';
+import { useFormat } from '@/locales/format';
+
+function MessageRow({ message }: { message: InboxMessage }) {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+  const linkTo = useLinkTo();
+  const markRead = useMarkRead();
+  const { id, title, body, link, at, isUnread } = message;
+
+  function read() {
+    // Without signal it stays unread, which must not keep the record from opening.
+    if (isUnread) markRead({ firstId: id, lastId: id }).catch(() => {});
+    if (link) linkTo(link);
+  }
+
+  return (
+    <Row
+      title={title[language]}
+      detail={`${body[language]}\n${format.dateTime(at)}`}
+      badge={isUnread && <Badge tone="warning" label={t('inbox.unread')} />}
+      onPress={link || isUnread ? read : undefined}
+    />
+  );
+}
+
+export function InboxScreen() {
+  const t = useT();
+  const markRead = useMarkRead();
+  const [search, setSearch] = useState('');
+  const { firstPage, ...list } = useInbox(search);
+  const [newest] = list.items;
+  const isSearching = search !== '';
+
+  return (
+    <ListScreen
+      {...list}
+      title={t('inbox.title')}
+      toolbar={
+        (newest || isSearching) && (
+          <SearchField label={t('inbox.search')} value={search} onChange={setSearch} />
+        )
+      }
+      row={(message) => <MessageRow message={message} />}
+      empty={
+        isSearching
+          ? { icon: 'search-outline', title: t('common.noMatch'), text: t('common.noMatchHelp') }
+          : { icon: 'notifications-outline', title: t('inbox.empty'), text: t('inbox.emptyHelp') }
+      }
+      footer={
+        newest &&
+        !isSearching &&
+        Boolean(firstPage?.unread) && (
+          <Button
+            look="outline"
+            icon="checkmark-done"
+            label={t('inbox.markAllRead')}
+            onPress={() => markRead({ lastId: newest.id })}
+          />
+        )
+      }
+    />
+  );
+}

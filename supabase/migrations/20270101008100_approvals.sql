@@ -1,0 +1,58 @@
+-- A kind of approval joins with one line in this view and one in `decide`. See docs/approvals.md.
+
+create view private.pending_approvals (kind, id, company_id, requester_id, needs, amount, requested_at, note, facts) as
+select 'leave'::text, * from private.pending_leave
+;
+
+-- Answers with what the requester is to be told, or null when the decision only repeats itself.
+create function public.decide(
+  p_actor uuid, p_company uuid, p_kind text, p_id uuid, p_approve boolean, p_reason text default null
+) returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  decider public.members := private.member_for(p_actor, p_company);
+  reason text := case when not p_approve then nullif(btrim(p_reason), '') end;
+  news json;
+begin
+  if not p_approve and reason is null then
+    perform private.refuse('invalid');
+  end if;
+
+  case p_kind
+    when 'leave' then news := private.decide_leave(decider, p_id, p_approve, reason);
+  end case;
+  return json_build_object('news', news);
+end $$;
+
+grant execute on function public.decide to service_role;
+
+-- What the caller may decide, longest waiting first.
+create function public.approvals_page(
+  p_company uuid, p_search text, p_offset integer, p_limit integer, p_kind text default null
+) returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me public.members := private.me(p_company);
+begin
+  return (
+    with mine as (
+      select * from private.pending_approvals
+      where company_id = p_company and private.decision_right(me, needs, requester_id, amount) = 'granted'
+    ),
+    counted as (select kind, count(*) from mine group by kind order by kind),
+    page as (
+      select a.id, a.kind, m.name, a.amount, a.note, a.facts
+      from mine a
+      join public.members m on m.id = a.requester_id
+      where a.kind = coalesce(p_kind, a.kind) and strpos(lower(concat_ws(' ', m.name, a.note)), lower(p_search)) > 0
+      order by a.requested_at, a.id
+      offset p_offset limit p_limit
+    )
+    select json_build_object(
+      'counts', (select coalesce(json_agg(counted), '[]') from counted),
+      'items', (select coalesce(json_agg(page), '[]') from page)
+    )
+  );
+end $$;
+
+grant execute on function public.approvals_page to authenticated;
