@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 const APP_ID = 'id.regu.app';
 const BLACK = '#000000';
@@ -11,13 +16,17 @@ const purposes = {
     NSLocationWhenInUseUsageDescription: 'Regu records where you clock in and out.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'From clock-in until clock-out, Regu shows your position to your managers, also while the app is closed.',
-    NSCameraUsageDescription: 'Regu uses the camera for your clock-in selfie.',
+    NSCameraUsageDescription:
+      'Regu uses the camera for your clock-in selfie, for photos of work and papers, and to scan barcodes.',
+    NSPhotoLibraryUsageDescription: 'Regu attaches the photos that you choose to your records.',
   },
   id: {
     NSLocationWhenInUseUsageDescription: 'Regu mencatat lokasi absen masuk dan absen pulang Anda.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
       'Sejak absen masuk hingga absen pulang, Regu menunjukkan posisi Anda kepada manajer, juga saat aplikasi ditutup.',
-    NSCameraUsageDescription: 'Regu memakai kamera untuk selfie absen Anda.',
+    NSCameraUsageDescription:
+      'Regu memakai kamera untuk selfie absen, foto pekerjaan dan berkas, serta memindai barcode.',
+    NSPhotoLibraryUsageDescription: 'Regu melampirkan foto yang Anda pilih pada catatan Anda.',
   },
 };
 
@@ -44,7 +53,7 @@ const config = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLACK },
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'],
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
@@ -79,6 +88,14 @@ const config = {
         recordAudioAndroid: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: purposes.en.NSCameraUsageDescription,
+        photosPermission: purposes.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
   ],
 } satisfies ExpoConfig;
 
@@ -97,4 +114,14 @@ const withoutPush: ConfigPlugin = (app) =>
     return mod;
   });
 
-export default withoutPush(withoutBackgroundFetch(config));
+// Up to Android 9, the image picker opens the camera only with this permission. Later ones never ask.
+const withStorageUpToAndroid9: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    for (const { $ } of mod.modResults.manifest['uses-permission'] ?? []) {
+      if ($['android:name'] !== 'android.permission.WRITE_EXTERNAL_STORAGE') continue;
+      Object.assign($, { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+    }
+    return mod;
+  });
+
+export default withStorageUpToAndroid9(withoutPush(withoutBackgroundFetch(config)));

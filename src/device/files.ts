@@ -13,6 +13,9 @@ export async function readKeptFile(name: string): Promise<ArrayBuffer | null> {
   return file.exists ? file.arrayBuffer() : null;
 }
 
+/** Where an image can be drawn from. */
+export const keptFileUri = async (name: string) => kept(name).uri;
+
 export async function deleteKeptFile(name: string) {
   const file = kept(name);
   if (file.exists) file.delete();

@@ -7,4 +7,16 @@ export const keepFile: typeof Phone.keepFile = async (name, uri) =>
 export const readKeptFile: typeof Phone.readKeptFile = async (name) =>
   (await get<ArrayBuffer>(name)) ?? null;
 
-export const deleteKeptFile: typeof Phone.deleteKeptFile = (name) => del(name);
+const uris = new Map<string, string>();
+
+export const keptFileUri: typeof Phone.keptFileUri = async (name) => {
+  const uri = uris.get(name) ?? URL.createObjectURL(new Blob([(await readKeptFile(name)) ?? '']));
+  uris.set(name, uri);
+  return uri;
+};
+
+export const deleteKeptFile: typeof Phone.deleteKeptFile = (name) => {
+  URL.revokeObjectURL(uris.get(name) ?? '');
+  uris.delete(name);
+  return del(name);
+};

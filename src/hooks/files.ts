@@ -4,9 +4,16 @@ import { useRead } from './data';
 
 const USABLE_FOR = (LINK_LIFE_S * SECOND) / 2;
 
-export const useFileLink = (path: string) =>
-  useRead(['file-link', path], () => signedLink(path), {
+/** In the private bucket, or on this phone. */
+export type FilePlace = { path: string } | { uri: string };
+
+export function useFileLink(place: FilePlace) {
+  const path = 'path' in place ? place.path : '';
+  const { data, error, refetch } = useRead(['file-link', path], () => signedLink(path), {
+    enabled: path !== '',
     staleTime: USABLE_FOR,
     gcTime: USABLE_FOR,
     meta: { fleeting: true },
   });
+  return { uri: 'uri' in place ? place.uri : data, error, refetch };
+}

@@ -1,5 +1,6 @@
 import { Unreachable } from '@domain/refusal';
 import { SECOND } from '@domain/time';
+import { fetchWithProgress } from './upload-progress';
 
 const PATIENCE = 12 * SECOND;
 const FUNCTION_PATIENCE = 30 * SECOND;
@@ -25,7 +26,7 @@ export function guardedFetch(publishableKey: string): typeof fetch {
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), patienceFor(url, init?.body));
     try {
-      const response = await fetch(input, { ...init, signal: abort.signal });
+      const response = await fetchWithProgress(url, { ...init, signal: abort.signal });
       const { status, headers } = response;
       if (status === 204) return response;
       // A Wi-Fi login page. Auth would take one with a 4xx status for a revoked session.

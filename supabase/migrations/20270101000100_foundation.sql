@@ -39,4 +39,11 @@ return to_json(private.ms(now()));
 grant execute on function public.server_time to authenticated;
 
 insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_types)
-values ('files', 'files', false, 10 * 1024 * 1024, array['image/jpeg']);
+values ('files', 'files', false, 10 * 1024 * 1024, array[
+  'image/jpeg',
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'application/msword'
+]);

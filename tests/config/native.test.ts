@@ -43,7 +43,15 @@ test('Android asks for the permissions that Regu needs, and no others', () => {
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('storage is asked for only up to Android 9, where the camera needs it', () => {
+  const entries = android.manifest.manifest['uses-permission'].filter(({ $ }) =>
+    $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
+  );
+  expect(entries).toMatchObject([{ $: { 'android:maxSdkVersion': '28' } }]);
 });
 
 test('iOS runs in the background for location alone, and has no push entitlement', () => {
@@ -60,6 +68,7 @@ test('iOS has the purpose texts that Regu needs and no others, in both languages
     'NSCameraUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
   expect(Object.keys(config.locales.id.ios)).toEqual(Object.keys(config.locales.en.ios));
 });

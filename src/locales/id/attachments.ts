@@ -1,1 +1,23 @@
-export const attachments = {};
+export const attachments = {
+  title: 'Lampiran',
+  from: { camera: 'Kamera', gallery: 'Galeri', document: 'Tambah dokumen' },
+  photo: 'Foto {{number}}',
+  position: '{{number}} dari {{total}}',
+  open: 'Buka {{name}}',
+  remove: 'Hapus {{name}}',
+  zoomIn: 'Perbesar',
+  zoomOut: 'Perkecil',
+  deleteTitle: { photo: 'Hapus foto ini?', document: 'Hapus {{name}}?' },
+  deleteHelp: 'Ini akan terhapus untuk semua orang dan tidak bisa dikembalikan.',
+  confirmDelete: 'Ya, hapus',
+  invalid: { tooManyFiles: 'Lampirkan paling banyak 10 berkas.' },
+  refusals: {
+    file_too_large: 'Berkas ini lebih dari 10 MB. Pilih yang lebih kecil.',
+    file_empty: 'Berkas ini kosong. Pilih berkas lain.',
+    file_type: 'Pilih berkas PDF, Excel, atau Word.',
+    photo_unreadable: 'Foto ini tidak bisa dibaca. Pilih foto lain.',
+    camera_denied: 'Izinkan Regu memakai kamera di pengaturan HP, atau pilih dari galeri.',
+    file_not_kept: 'Berkas tidak bisa disimpan di HP ini. Kosongkan ruang, atau lampirkan ulang.',
+    file_still_stored: 'Ada berkas yang belum terhapus. Muat ulang lalu coba lagi.',
+  },
+};

@@ -1,1 +1,5 @@
-export const projects = {};
+export const projects = {
+  refusals: {
+    not_on_project: 'Anda tidak terdaftar di proyek ini. Minta manajer menambahkan Anda.',
+  },
+};

@@ -1,8 +1,7 @@
-import { readKeptFile } from '@/device/files';
 import { sendClockIn, sendClockOut } from '@/services/clock';
 import { uploadFile } from '@/services/files';
 import { sendConsent, sendPings, sendTrackingChange } from '@/services/tracking';
-import { Refusal } from '@domain/refusal';
+import { bytesToUpload } from '../upload';
 import { queuedKind } from './kind';
 
 export const clockKinds = {
@@ -14,10 +13,6 @@ export const clockKinds = {
   selfie: queuedKind<{ file: string; path: string }>({
     role: 'part',
     file: ({ file }) => file,
-    async send({ file, path }) {
-      const bytes = await readKeptFile(file);
-      if (!bytes) throw new Refusal('file_lost');
-      await uploadFile(path, bytes, 'image/jpeg');
-    },
+    send: async ({ file, path }) => uploadFile(path, await bytesToUpload(file)),
   }),
 };

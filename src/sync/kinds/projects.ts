@@ -1,1 +1,3 @@
-export const projectsKinds = {};
+import { attachment } from './attachment';
+
+export const projectsKinds = { attachment };

@@ -7,6 +7,8 @@ export const newHardware = () => ({
   storage: new Map(),
   storageLimit: Infinity,
   files: new Map(),
+  /** What the user picks when asked for a document. */
+  document: { name: 'Denah.pdf', size: 2048 },
   locationOn: true,
   precise: true,
   permissions: { foreground: 'granted', background: 'undetermined' },
@@ -101,11 +103,30 @@ function fileSystem(phone) {
 
 const granted = async () => ({ granted: true });
 
+function pickers(phone) {
+  const picked = async (asset) => {
+    phone.files.set(asset.uri, new ArrayBuffer(asset.size));
+    return { assets: [asset] };
+  };
+  const photo = () => picked({ uri: 'cache/photo.jpg', size: 9, width: 3000, height: 4000 });
+  return {
+    'expo-image-picker': {
+      requestCameraPermissionsAsync: async () => ({ granted: phone.answer === 'granted' }),
+      launchCameraAsync: photo,
+      launchImageLibraryAsync: photo,
+    },
+    'expo-document-picker': {
+      getDocumentAsync: () => picked({ uri: 'cache/document', ...phone.document }),
+    },
+  };
+}
+
 export const hardwareModules = (phone, gate = async () => {}) => ({
   '@react-native-async-storage/async-storage': asyncStorage(phone, gate),
   expo: { ...expo, isRunningInExpoGo: () => false },
   'expo-location': location(phone),
   'expo-file-system': fileSystem(phone),
+  ...pickers(phone),
   'expo-crypto': { randomUUID },
   'expo-device': { manufacturer: 'Xiaomi' },
   'expo-localization': { getLocales: () => [{ languageCode: 'en' }] },

@@ -1,0 +1,3 @@
+export { AttachmentsField } from './AttachmentsField';
+export { Attachments, Gallery } from './Gallery';
+export { PickButtons } from './PickButtons';
