@@ -17,6 +17,7 @@ const TONES: Record<CrewState, Tone> = {
   still: 'neutral',
   moving: 'good',
   onSite: 'good',
+  noPhone: 'neutral',
 };
 
 /** Somebody on shift: their state, and its cause where the phone could report one. */
@@ -25,10 +26,10 @@ export function CrewRow({ worker }: { worker: CrewMember }) {
   const format = useFormat();
   const open = useOpen();
   const { state, tracking, ping, age, battery } = worker;
-  const isQuiet = state === 'silent' || state === 'trackingOff';
+  const isQuiet = state === 'silent' || state === 'trackingOff' || state === 'noPhone';
 
   const lastHeard = isQuiet
-    ? t(state === 'silent' ? 'map.since' : 'map.lastSeen', {
+    ? t(state === 'trackingOff' ? 'map.lastSeen' : 'map.since', {
         time: format.time(ping?.at ?? worker.clockInAt),
       })
     : age < MINUTE

@@ -13,6 +13,7 @@ const LOOKS: Record<Status, { name: IconName; tone: Tone }> = {
   background: { name: 'navigate', tone: 'good' },
   foreground: { name: 'navigate', tone: 'good' },
   elsewhere: { name: 'phone-portrait-outline', tone: 'warning' },
+  noPhone: { name: 'people-outline', tone: 'neutral' },
   refused: OFF,
   revoked: OFF,
   locationOff: OFF,

@@ -18,6 +18,7 @@ const shiftStory = z.object({
   clockInPlace: point.nullable(),
   clockOutAt: z.number().nullable(),
   clockOutPlace: point.nullable(),
+  openedBy: z.string().nullable(),
   closedBy: z.string().nullable(),
   claimedClockOutAt: z.number().nullable(),
   pathAccess: z.enum(['shown', 'hidden', 'deleted']),

@@ -1,7 +1,7 @@
 create type public.shift_status as enum ('active', 'closed', 'closedByManager', 'autoClosed');
 create type public.shift_flag as enum ('outsideSite', 'mockLocation', 'clockOff');
 create type public.tracking_mode as enum (
-  'background', 'foreground', 'refused', 'revoked', 'locationOff', 'loggedOut'
+  'background', 'foreground', 'refused', 'revoked', 'locationOff', 'loggedOut', 'noPhone'
 );
 
 create function private.shift_limit() returns interval
@@ -24,12 +24,18 @@ create table public.shifts (
   clock_in_acc real check (clock_in_acc >= 0),
   clock_in_received_at timestamptz not null default now(),
   selfie_path text,
+  -- The foreman or manager who recorded it in the member's place.
+  opened_by uuid,
 
   clock_out_at timestamptz,
   clock_out_lat private.latitude,
   clock_out_lng private.longitude,
   clock_out_received_at timestamptz,
   closed_by uuid,
+  -- A manager has set or confirmed the end, so no phone moves it any more.
+  end_reviewed boolean not null default false,
+  -- It counts nowhere and blocks nothing. Only its history stays.
+  voided boolean not null default false,
 
   tracking public.tracking_mode not null,
   -- Only this phone records pings, so that a second one cannot bend the path.
@@ -38,15 +44,20 @@ create table public.shifts (
 
   unique (id, company_id),
   foreign key (member_id, company_id) references public.members (id, company_id),
+  foreign key (opened_by, company_id) references public.members (id, company_id),
   foreign key (closed_by, company_id) references public.members (id, company_id),
   foreign key (project_id, company_id) references public.projects (id, company_id),
   constraint ends_after_start check (clock_out_at >= clock_in_at),
   constraint open_while_active check ((status = 'active') = (clock_out_at is null)),
+  constraint closed_if_voided check (not voided or status <> 'active'),
+  constraint own_shift_has_a_phone check (tracking <> 'noPhone' or opened_by is not null),
   -- An active shift has no end, so this also allows only one of those.
   constraint never_overlap exclude using gist (
     member_id with =, tstzrange(clock_in_at, clock_out_at) with &&
-  )
+  ) where (not voided)
 );
+create index on public.shifts (company_id, work_date);
+create index on public.shifts (company_id) where status = 'autoClosed' and not end_reviewed;
 create index on public.shifts (member_id, work_date);
 create index on public.shifts (company_id) where status = 'active';
 create index on public.shifts (member_id) where status = 'active';
@@ -64,8 +75,15 @@ create table public.shift_claims (
   lat private.latitude,
   lng private.longitude,
   received_at timestamptz not null default now(),
-  foreign key (member_id, company_id) references public.members (id, company_id)
+  -- Null while it waits for a manager.
+  settled_at timestamptz,
+  settled_by uuid,
+  accepted boolean,
+  reason text check (length(reason) <= 2000),
+  foreign key (member_id, company_id) references public.members (id, company_id),
+  foreign key (settled_by, company_id) references public.members (id, company_id)
 );
+create index on public.shift_claims (company_id) where settled_at is null;
 
 alter table public.shifts enable row level security;
 alter table public.shift_claims enable row level security;
@@ -116,7 +134,7 @@ return array_remove(array[
 ], null);
 
 -- Shifts as they stand now: one past the limit reads as auto-closed before anything has closed it.
-create view private.shifts_now with (security_invoker) as
+create view private.recorded_shifts with (security_invoker) as
 select
   s.*,
   case when due.expired then 'autoClosed' else s.status end as status_now,
@@ -124,7 +142,11 @@ select
 from public.shifts s,
 lateral (select s.status = 'active' and s.clock_in_at <= now() - private.shift_limit() as expired) due;
 
-grant select on private.shifts_now to authenticated;
+-- Those of them that count.
+create view private.shifts_now with (security_invoker) as
+select * from private.recorded_shifts where not voided;
+
+grant select on private.recorded_shifts, private.shifts_now to authenticated;
 grant execute on function private.shift_limit to authenticated;
 
 create function private.close_expired_shifts(members uuid[]) returns integer
@@ -139,6 +161,16 @@ begin
   get diagnostics closed = row_count;
   return closed;
 end $$;
+
+-- The status of another of the member's shifts that shares this time, or null.
+create function private.shift_in_the_way(member uuid, shift uuid, started timestamptz, ended timestamptz)
+returns public.shift_status
+language sql stable
+return (
+  select min(status) from public.shifts
+  where member_id = member and id <> shift and not voided
+    and tstzrange(clock_in_at, clock_out_at) && tstzrange(started, ended)
+);
 
 create function public.auto_close_shifts() returns json
 language sql security definer set search_path = ''

@@ -43,7 +43,7 @@ create table public.tracking_changes (
   phone_ms bigint not null,
   company_id uuid not null,
   changed_at timestamptz not null,
-  mode public.tracking_mode not null,
+  mode public.tracking_mode not null check (mode <> 'noPhone'),
   primary key (shift_id, phone_ms, mode),
   foreign key (shift_id, company_id) references public.shifts (id, company_id)
 );

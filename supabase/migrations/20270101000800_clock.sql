@@ -20,8 +20,45 @@ begin
   project_id := picked;
 end $$;
 
--- `p_ended_at` comes with a shift that ended before it could be sent, so that it fits in front of
--- any shift that has started since.
+-- Readies a member for a clock-in that a phone dated, and says how its shift is stored. `ended_ms`
+-- comes with a shift that ended before it could be sent, so that it fits in front of any shift
+-- that has started since.
+create function private.prepare_shift(
+  member uuid, started_ms bigint, ended_ms bigint, sent_ms bigint,
+  out started timestamptz, out ended timestamptz, out state public.shift_status
+)
+language plpgsql set search_path = '' as $$
+declare
+  deadline timestamptz;
+begin
+  perform private.close_expired_shifts(array[member]);
+  perform private.delete_old_pings(array[member]);
+
+  started := private.corrected(started_ms, sent_ms);
+  deadline := started + private.shift_limit();
+  ended := case
+    when ended_ms is not null then least(private.corrected(ended_ms, sent_ms), deadline)
+    when deadline <= now() then deadline
+  end;
+  state := case when ended is null then 'active' when ended = deadline then 'autoClosed' else 'closed' end;
+
+  -- A phone that is a little slow may date this just before a close that the server dated.
+  select coalesce(max(clock_out_at), started) into started from public.shifts
+  where member_id = member and not voided and tstzrange(clock_in_at, clock_out_at) @> started
+    and clock_out_at <= least(started + private.clock_tolerance(), ended);
+end $$;
+
+-- A clock so slow that the shift would end before it began is read against the server's.
+create function private.end_of(shift public.shifts, ended_ms bigint, sent_ms bigint) returns timestamptz
+language sql stable
+return (
+  select case
+    when ended >= shift.clock_in_at then ended
+    else greatest(ended + (now() - private.moment(sent_ms)), shift.clock_in_at)
+  end
+  from private.corrected(ended_ms, sent_ms) ended
+);
+
 create function public.clock_in(
   p_shift uuid, p_company uuid, p_at bigint, p_sent_at bigint, p_lat float8, p_lng float8,
   p_tracking public.tracking_mode, p_device uuid,
@@ -31,11 +68,8 @@ create function public.clock_in(
 language plpgsql security definer set search_path = '' as $$
 declare
   started timestamptz := private.corrected(p_at, p_sent_at);
-  deadline timestamptz := started + private.shift_limit();
-  ended timestamptz := case
-    when p_ended_at is not null then least(private.corrected(p_ended_at, p_sent_at), deadline)
-    when deadline <= now() then deadline
-  end;
+  span record;
+  obstacle public.shift_status;
   me public.members;
   shift public.shifts;
 begin
@@ -59,20 +93,12 @@ begin
     return 'true';
   end if;
 
-  perform private.close_expired_shifts(array[me.id]);
-  perform private.delete_old_pings(array[me.id]);
-
-  -- A phone that is a little slow may date this just before a close that the server dated.
-  select coalesce(max(clock_out_at), started) into started from public.shifts
-  where member_id = me.id and tstzrange(clock_in_at, clock_out_at) @> started
-    and clock_out_at <= least(started + private.clock_tolerance(), ended);
-
-  select * into shift from public.shifts
-  where member_id = me.id and tstzrange(clock_in_at, clock_out_at) && tstzrange(started, ended)
-  order by status limit 1;
-  if shift.status = 'active' then
+  select * into span from private.prepare_shift(me.id, p_at, p_ended_at, p_sent_at);
+  started := span.started;
+  obstacle := private.shift_in_the_way(me.id, p_shift, started, span.ended);
+  if obstacle = 'active' then
     perform private.refuse('already_clocked_in');
-  elsif found then
+  elsif obstacle is not null then
     perform private.refuse('shift_overlaps');
   end if;
 
@@ -82,9 +108,7 @@ begin
   )
   select
     p_shift, p_company, me.id, plan.project_id, plan.scheduled_start, p_tracking, p_device,
-    started, p_lat, p_lng, p_acc, ended,
-    case when ended is null then 'active' when ended = deadline then 'autoClosed' else 'closed'
-    end::public.shift_status,
+    started, p_lat, p_lng, p_acc, span.ended, span.state,
     case when p_has_selfie then format('%s/%s/selfie.jpg', p_company, p_shift) end,
     private.with_flags(
       '{}', private.is_outside_site(plan.project_id, p_lat, p_lng), p_mocked, private.is_clock_off(p_sent_at)
@@ -95,7 +119,7 @@ begin
   perform private.store_pings(
     shift,
     jsonb_build_array(jsonb_build_array(private.ms(started), p_lat, p_lng, p_acc, false, p_battery)),
-    private.ms(started), deadline
+    private.ms(started), started + private.shift_limit()
   );
   return 'true';
 end $$;
@@ -121,28 +145,26 @@ begin
 
   perform private.close_expired_shifts(array(select private.my_member_ids()));
   shift := private.lock_own_shift(p_shift);
-  if shift.clock_out_received_at is not null then
+  if shift.clock_out_received_at is not null or shift.voided then
     return 'true';
   end if;
   select active into is_active_member from public.members where id = shift.member_id;
-
-  -- A clock so slow that the shift would end before it began is read against the server's.
-  if ended < shift.clock_in_at then
-    ended := greatest(ended + (now() - private.moment(p_sent_at)), shift.clock_in_at);
-  end if;
+  ended := private.end_of(shift, p_at, p_sent_at);
 
   update public.shifts set clock_out_received_at = now(), flags = private.with_flags(
     flags, false, p_mocked, p_clock_changed or private.is_clock_off(p_sent_at)
   )
   where id = p_shift;
 
-  if is_active_member and (shift.status in ('active', 'closed') or ended <= shift.clock_out_at) then
+  if is_active_member and not shift.end_reviewed and (
+    shift.status in ('active', 'closed') and shift.closed_by is null or ended <= shift.clock_out_at
+  ) then
     update public.shifts
     set status = 'closed', closed_by = null, clock_out_lat = p_lat, clock_out_lng = p_lng,
       clock_out_at = least(ended, clock_out_at, clock_in_at + private.shift_limit()),
       flags = private.with_flags(flags, private.is_outside_site(project_id, p_lat, p_lng), false, false)
     where id = p_shift;
-  else
+  elsif ended is distinct from shift.clock_out_at then
     insert into public.shift_claims (shift_id, company_id, member_id, clock_out_at, lat, lng)
     values (p_shift, shift.company_id, shift.member_id, ended, p_lat, p_lng);
   end if;
@@ -170,7 +192,9 @@ begin
       from public.project_members team join private.project_places p on p.id = team.project_id
       where team.member_id = me.id and p.status = 'active'
     ),
-    'shifts', public.shift_history(me.id, today, today)
+    'unpaidBreakMinutes', (select coalesce(unpaid_break_minutes, 0) from public.companies where id = p_company),
+    -- With yesterday's, as a night shift adds to the day on which it began.
+    'shifts', public.shift_history(me.id, today - 1, today)
   );
 end $$;
 
@@ -205,7 +229,7 @@ begin
         'clockInAt', private.ms(s.clock_in_at), 'clockOutAt', private.ms(s.ended_at),
         'tracking', s.tracking, 'deviceId', s.device_id
       ) order by s.clock_in_at desc), '[]')
-      from private.shifts_now s left join private.project_places p on p.id = s.project_id
+      from private.recorded_shifts s left join private.project_places p on p.id = s.project_id
       where s.member_id = any (mine) and s.id = any (
         p_shift || array(select id from public.shifts where member_id = any (mine) and status = 'active')
       )

@@ -51,7 +51,20 @@ begin
       json_build_object('lat', s.clock_out_lat, 'lng', s.clock_out_lng)
     end,
     'closedBy', (select name from public.members where id = s.closed_by),
-    'claimedClockOutAt', (select private.ms(clock_out_at) from public.shift_claims where shift_id = s.id),
+    'openedBy', (select name from public.members where id = s.opened_by),
+    'voided', s.voided,
+    'endReviewed', s.end_reviewed,
+    'claimedClockOutAt', (
+      select private.ms(clock_out_at) from public.shift_claims where shift_id = s.id and settled_at is null
+    ),
+    'edits', (
+      select coalesce(json_agg(json_build_object(
+        'id', e.id, 'kind', e.kind, 'by', editor.name, 'at', private.ms(e.edited_at),
+        'reason', e.reason, 'before', e.before, 'after', e.after
+      ) order by e.edited_at desc), '[]')
+      from public.shift_edits e join public.members editor on editor.id = e.edited_by
+      where e.shift_id = s.id
+    ),
     'pathAccess', case
       when s.pings_deleted then 'deleted'
       when m.user_id = auth.uid() or s.company_id in (select private.companies_granting('map')) then 'shown'
@@ -70,7 +83,7 @@ begin
       from public.location_pings where shift_id = s.id
     )
   ) into story
-  from private.shifts_now s
+  from private.recorded_shifts s
   join public.members m on m.id = s.member_id
   left join public.member_contacts contact on contact.member_id = m.id
   where s.id = p_shift;
@@ -81,16 +94,19 @@ begin
   return story;
 end $$;
 
-create function public.shift_history(p_member uuid, p_from date, p_to date) returns json
+create function public.shift_history(
+  p_member uuid, p_from date, p_to date, p_with_voided boolean default false
+) returns json
 language plpgsql stable set search_path = '' as $$
 begin
   return (
     select coalesce(json_agg(json_build_object(
       'id', s.id, 'date', s.work_date, 'project', p.name, 'status', s.status_now, 'flags', s.flags,
-      'clockInAt', private.ms(s.clock_in_at), 'clockOutAt', private.ms(s.ended_at)
+      'clockInAt', private.ms(s.clock_in_at), 'clockOutAt', private.ms(s.ended_at),
+      'voided', s.voided, 'edited', (select count(*) > 0 from public.shift_edits where shift_id = s.id)
     ) order by s.clock_in_at desc), '[]')
-    from private.shifts_now s left join public.projects p on p.id = s.project_id
-    where s.member_id = p_member and s.work_date between p_from and p_to
+    from private.recorded_shifts s left join public.projects p on p.id = s.project_id
+    where s.member_id = p_member and s.work_date between p_from and p_to and (p_with_voided or not s.voided)
   );
 end $$;
 

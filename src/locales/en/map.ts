@@ -32,6 +32,7 @@ export const map = {
     moving: 'Moving',
     still: 'Stationary',
     onSite: 'On site',
+    noPhone: 'No phone',
   },
   causes: {
     foreground: 'only while the app is open',
@@ -39,5 +40,6 @@ export const map = {
     revoked: 'permission revoked',
     locationOff: 'location off',
     loggedOut: 'logged out',
+    noPhone: 'clocked in by a colleague',
   },
 };

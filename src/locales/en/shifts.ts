@@ -61,4 +61,5 @@ export const shifts = {
     shift_not_found: 'This shift does not exist, or is not yours to see.',
     own_attendance: 'You cannot change your own attendance.',
   },
+  noPhone: '{{name}} recorded this shift. It has no phone, so there is no path.',
 };

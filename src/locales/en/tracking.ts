@@ -26,6 +26,7 @@ export const tracking = {
     locationOff: { title: 'Tracking off', text: 'Location is switched off' },
     loggedOut: { title: 'Tracking off', text: 'You logged out' },
     unasked: { title: 'Location on shift', text: 'You decide at your first clock-in' },
+    noPhone: { title: 'Somebody clocked you in', text: 'You can track this shift on this phone' },
   },
   checkUp: {
     title: 'Tracking check-up',

@@ -32,6 +32,7 @@ export const map = {
     moving: 'Bergerak',
     still: 'Diam',
     onSite: 'Di lokasi',
+    noPhone: 'Tanpa HP',
   },
   causes: {
     foreground: 'hanya saat aplikasi dibuka',
@@ -39,5 +40,6 @@ export const map = {
     revoked: 'izin dicabut',
     locationOff: 'lokasi dimatikan',
     loggedOut: 'keluar akun',
+    noPhone: 'diabsenkan rekan',
   },
 };

@@ -61,4 +61,5 @@ export const shifts = {
     shift_not_found: 'Shift ini tidak ada, atau bukan untuk Anda.',
     own_attendance: 'Anda tidak bisa mengubah kehadiran sendiri.',
   },
+  noPhone: 'Shift ini dicatat oleh {{name}}. Tanpa HP, jadi tidak ada jalur.',
 };

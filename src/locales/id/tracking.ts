@@ -26,6 +26,7 @@ export const tracking = {
     locationOff: { title: 'Pelacakan mati', text: 'Lokasi HP dimatikan' },
     loggedOut: { title: 'Pelacakan mati', text: 'Anda keluar dari akun' },
     unasked: { title: 'Lokasi saat bekerja', text: 'Anda tentukan saat absen pertama' },
+    noPhone: { title: 'Anda sudah diabsenkan', text: 'Shift ini bisa Anda lacak di HP ini' },
   },
   checkUp: {
     title: 'Cek pelacakan',

@@ -31,7 +31,8 @@ export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) 
           },
         ]}
       />
-      {isOff && (
+      {tracking === 'noPhone' && <Notice text={t('shifts.noPhone', { name: story.openedBy })} />}
+      {isOff && tracking !== 'noPhone' && (
         <Notice
           tone="warning"
           title={t('map.states.trackingOff')}

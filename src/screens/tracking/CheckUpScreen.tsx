@@ -62,7 +62,7 @@ export function CheckUpScreen() {
       <List>
         <TrackingRow />
       </List>
-      {status === 'elsewhere' && (
+      {(status === 'elsewhere' || status === 'noPhone') && (
         <Button label={t('tracking.checkUp.trackHere')} onPress={actions.trackHere} />
       )}
       {!hasBackgroundLocation && (

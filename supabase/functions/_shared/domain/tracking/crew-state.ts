@@ -12,6 +12,7 @@ const CREW_STATES = [
   'moving',
   'still',
   'onSite',
+  'noPhone',
 ] as const;
 
 export type CrewState = (typeof CREW_STATES)[number];
@@ -20,6 +21,7 @@ export function crewState(
   { tracking, ping, site }: { tracking: TrackingMode; ping: Ping | null; site?: Site | null },
   now: number,
 ): CrewState {
+  if (tracking === 'noPhone') return 'noPhone';
   if (!isTrackingOn(tracking)) return 'trackingOff';
   if (!ping || now - ping.at > SILENCE) return 'silent';
   if (!isPrecise(ping)) return 'approximate';
