@@ -12,6 +12,7 @@ create table public.assignments (
   check (ends_at > starts_at)
 );
 create index on public.assignments (member_id, ends_at);
+create index on public.assignments (company_id, work_date);
 
 alter table public.assignments enable row level security;
 grant select on public.assignments to authenticated;
@@ -19,7 +20,7 @@ grant select on public.assignments to authenticated;
 create policy "owners and managers read assignments" on public.assignments for select to authenticated
 using (
   member_id = any (array(select private.my_member_ids()))
-  or company_id = any (array(select private.companies_granting('attendance')))
+  or company_id = any (array(select private.companies_granting('attendance', 'schedule')))
 );
 
 -- A clock-in belongs to the earliest assignment that has opened and not ended. One opens with its

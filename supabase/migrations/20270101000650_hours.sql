@@ -31,7 +31,7 @@ from (
         select from public.shifts earlier
         where earlier.member_id = s.member_id and earlier.work_date between s.work_date - 1 and s.work_date
           and earlier.scheduled_start = s.scheduled_start and earlier.clock_in_at < s.clock_in_at
-          and earlier.voided is false
+          and not earlier.voided
       )
     ))::integer as late_seconds
   from private.shifts_now s

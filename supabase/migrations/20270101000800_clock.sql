@@ -59,6 +59,12 @@ return (
   from private.corrected(ended_ms, sent_ms) ended
 );
 
+-- A clock-out replaces somebody else's close only if it is earlier, and never a manager's correction.
+create function private.takes_clock_out(shift public.shifts, ended timestamptz) returns boolean
+language sql immutable
+return not shift.end_reviewed
+  and (shift.status in ('active', 'closed') and shift.closed_by is null or ended <= shift.clock_out_at);
+
 create function public.clock_in(
   p_shift uuid, p_company uuid, p_at bigint, p_sent_at bigint, p_lat float8, p_lng float8,
   p_tracking public.tracking_mode, p_device uuid,
@@ -156,9 +162,7 @@ begin
   )
   where id = p_shift;
 
-  if is_active_member and not shift.end_reviewed and (
-    shift.status in ('active', 'closed') and shift.closed_by is null or ended <= shift.clock_out_at
-  ) then
+  if is_active_member and private.takes_clock_out(shift, ended) then
     update public.shifts
     set status = 'closed', closed_by = null, clock_out_lat = p_lat, clock_out_lng = p_lng,
       clock_out_at = least(ended, clock_out_at, clock_in_at + private.shift_limit()),

@@ -89,6 +89,7 @@ create function private.record_edit(
 language plpgsql set search_path = '' as $$
 declare
   shift public.shifts := (select s from public.shifts s where id = target);
+  notice text := concat_ws(' · ', to_char(shift.work_date, 'DD/MM/YYYY'), reason);
 begin
   reason := nullif(btrim(reason), '');
   if reason is null and kind not in ('confirmed', 'claimAccepted') then
@@ -98,6 +99,18 @@ begin
   values (
     edit, shift.company_id, target, shift.member_id, kind, editor, reason,
     private.shift_values(was), private.shift_values(shift)
+  );
+  perform private.notify(
+    shift.member_id,
+    case kind
+      when 'added' then private.in_words('A shift was added for you', 'Shift ditambahkan untuk Anda')
+      when 'edited' then private.in_words('Your shift was corrected', 'Shift Anda dikoreksi')
+      when 'voided' then private.in_words('Your shift was voided', 'Shift Anda dibatalkan')
+      when 'confirmed' then private.in_words('Your hours were confirmed', 'Jam kerja Anda dikonfirmasi')
+      when 'claimAccepted' then private.in_words('Your clock-out was accepted', 'Jam pulang Anda diterima')
+      else private.in_words('Your clock-out was not accepted', 'Jam pulang Anda tidak diterima')
+    end,
+    private.in_words(notice, notice), '/shifts/' || target
   );
   return 'true';
 end $$;
