@@ -4,6 +4,9 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 const PREFIX = 'cache/';
 
+/** A key for more of a member's data, which is dropped whenever their cache is. */
+export const cacheKey = (memberId: string, name: string) => `${PREFIX}${memberId}/${name}`;
+
 /** Characters, for all companies together. Android gives the cache and the outbox 6 MB to share. */
 const BUDGET = 1_000_000;
 
@@ -36,7 +39,8 @@ export const cachePersister = (memberId: string, companies: number, isWanted: ()
 
 export async function dropCaches({ except = [] }: { except?: string[] } = {}) {
   const doomed = (await AsyncStorage.getAllKeys()).filter(
-    (key) => key.startsWith(PREFIX) && !except.includes(key.slice(PREFIX.length)),
+    (key) =>
+      key.startsWith(PREFIX) && !except.some((memberId) => key.startsWith(PREFIX + memberId)),
   );
   if (doomed.length > 0) await AsyncStorage.multiRemove(doomed);
 }

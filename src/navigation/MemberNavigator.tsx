@@ -9,6 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fill, useIsDesk } from '@/components/kit';
 import { useMember } from '@/context/MemberProvider';
+import { useCatalogueUpkeep } from '@/hooks/catalogue';
 import { MODULES_ROUTE } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { meetsAny } from '@domain/permissions';
@@ -58,6 +59,7 @@ export function MemberNavigator() {
   const t = useT();
   const isDesk = useIsDesk();
   const member = useMember();
+  useCatalogueUpkeep();
   const modules = ROUTES.flatMap(({ name, title, needs, module }) =>
     module && (!needs || meetsAny(member, needs))
       ? [{ name, title, icon: module.icon, isTab: module.tabFor?.includes(member.role) ?? false }]

@@ -1,1 +1,6 @@
-export const stockKinds = {};
+import { sendUsage } from '@/services/stock';
+import { queuedKind } from './kind';
+
+export const stockKinds = {
+  usage: queuedKind({ role: 'action', send: sendUsage }),
+};

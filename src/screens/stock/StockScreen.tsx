@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Fill, useIsDesk } from '@/components/kit';
+import { useOpen } from '@/hooks/navigation';
+import { theme } from '@/theme';
+import { ProductScreen } from './ProductScreen';
+import { useStockSearch } from './stock-search';
+import { StockList } from './StockList';
+
+/** At a desk, a product stands beside the list. */
+export function StockScreen({ only }: { only?: 'low' }) {
+  const open = useOpen();
+  const isDesk = useIsDesk();
+  const stock = useStockSearch(only);
+  const [chosenId, choose] = useState<string>();
+  const besideId = isDesk ? (chosenId ?? stock.overview?.items[0]?.id) : undefined;
+  // It stays there while the list is searched.
+  if (besideId && !chosenId) choose(besideId);
+
+  return (
+    <Fill style={styles.panes}>
+      <Fill style={Boolean(besideId) && styles.list}>
+        <StockList
+          stock={stock}
+          onOpen={isDesk ? choose : (productId) => open('product', { productId })}
+        />
+      </Fill>
+      {besideId && <ProductScreen key={besideId} productId={besideId} />}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  list: { maxWidth: theme.widths.form, borderRightWidth: 1, borderRightColor: theme.colors.border },
+});
