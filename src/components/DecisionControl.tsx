@@ -12,7 +12,7 @@ import {
   useForm,
 } from '@/components/kit';
 import { useDecide } from '@/hooks/approvals';
-import { useT } from '@/locales';
+import { describeError, useT } from '@/locales';
 import { rupiahText } from '@domain/amounts';
 import {
   type ApprovalKind,
@@ -20,6 +20,7 @@ import {
   rejectionForm,
   type Verdict,
 } from '@domain/approvals/decision';
+import { Refusal } from '@domain/refusal';
 
 function RejectionSheet({
   onReject,
@@ -64,8 +65,14 @@ export function DecisionControl({ kind, id, right, amount, compact }: Props) {
   const stopAsking = () => setAsking(undefined);
 
   async function decide(verdict: Verdict) {
-    await send(verdict);
-    toast(t(verdict.approve ? 'approvals.approved' : 'approvals.rejected'));
+    try {
+      await send(verdict);
+      toast(t(verdict.approve ? 'approvals.approved' : 'approvals.rejected'));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      // A refusal takes this control off the screen, and a message in its sheet would go with it.
+      toast(describeError(t, error), 'error');
+    }
   }
   const approve = () => decide({ approve: true });
 

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useMay } from '@/context/MemberProvider';
 import { decide, fetchApprovals } from '@/services/approvals';
 import { APPROVAL_PERMISSIONS, type ApprovalKind, type Verdict } from '@domain/approvals/decision';
+import { Refusal } from '@domain/refusal';
 import { useRead, useWrite } from './data';
 import { usePagedList } from './pages';
 
@@ -19,5 +21,13 @@ export const useLongestWaiting = () =>
 export const useApprovals = (search: string, kind?: ApprovalKind) =>
   usePagedList(['approvals', kind], search, (page) => fetchApprovals(page, kind));
 
-export const useDecide = (kind: ApprovalKind, id: string) =>
-  useWrite((verdict: Verdict, { companyId }) => decide({ companyId, kind, id, ...verdict }));
+export function useDecide(kind: ApprovalKind, id: string) {
+  const client = useQueryClient();
+  return useWrite((verdict: Verdict, { companyId }) =>
+    decide({ companyId, kind, id, ...verdict }).catch((error: unknown) => {
+      // Somebody else was first, so what the screen shows is out of date.
+      if (error instanceof Refusal) void client.invalidateQueries();
+      throw error;
+    }),
+  );
+}
