@@ -7,6 +7,7 @@ import {
   requestLeave,
 } from '@/services/leave';
 import type { LeaveForm } from '@domain/leave';
+import { useAttach } from './attachments';
 import { useRead, useWrite } from './data';
 import { usePagedList } from './pages';
 
@@ -20,13 +21,15 @@ export const useLeave = (id: string) =>
 
 export const useLeaveMembers = () => useRead(['leave-members'], fetchLeaveMembers);
 
-/** Leave that is recorded for somebody is a request followed by its approval. Gives its id. */
-export const useSendLeave = ({ approve }: { approve: boolean }) =>
-  useWrite(async (form: LeaveForm, request) => {
+/** Leave that is recorded for somebody is a request followed by its approval. */
+export function useSendLeave({ approve }: { approve: boolean }) {
+  const attach = useAttach();
+  return useWrite(async (form: LeaveForm, request) => {
     await requestLeave(form, request);
     if (approve) await decide({ ...request, kind: 'leave', approve });
-    return request.id;
+    await attach({ parent: { type: 'leave', id: request.id }, files: form.files });
   });
+}
 
 export const useCancelLeave = () =>
   useWrite((id: string, { companyId }) => cancelLeave(companyId, id));

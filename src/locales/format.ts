@@ -38,6 +38,7 @@ function formatter(language: Language, zone: Timezone) {
     period: (period: Period) => periodText(period, language),
     longDay: date('EEEE, d MMMM'),
     shortDay: date('EEE, d MMM'),
+    dayAndMonth: date('d MMM'),
     weekday: date('EEE'),
     dayOfMonth: date('d'),
     month: date('MMMM yyyy'),

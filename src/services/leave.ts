@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { decisionRight } from '@domain/approvals/decision';
+import { attachmentList } from '@domain/attachments';
 import { leaveFacts, type LeaveForm, leaveStatus } from '@domain/leave';
 import { rpc, saved } from './call';
 import { pageArgs, type PageRequest } from './pages';
@@ -12,8 +13,8 @@ const leaveSummary = leaveFacts.extend({ id: z.string(), name: z.string(), statu
 const leavePage = z.object({ items: z.array(leaveSummary), tally: tally.nullable() });
 
 const leaveDetail = leaveSummary.extend({
-  memberId: z.string(),
   note: z.string().nullable(),
+  files: attachmentList,
   rejectionReason: z.string().nullable(),
   requested: step,
   decided: step.nullable(),

@@ -57,6 +57,7 @@ create function public.request_leave(
 language plpgsql security definer set search_path = '' as $$
 declare
   me public.members := private.me(p_company);
+  given_note text := nullif(btrim(p_note), '');
   sent public.leave_requests;
 begin
   -- The lock makes a member's requests take turns.
@@ -67,7 +68,9 @@ begin
 
   select * into sent from public.leave_requests where id = p_id;
   if found then
-    if (sent.member_id, sent.kind, sent.from_date, sent.to_date) is distinct from (p_member, p_kind, p_from, p_to) then
+    if (sent.member_id, sent.kind, sent.from_date, sent.to_date, sent.note)
+      is distinct from (p_member, p_kind, p_from, p_to, given_note)
+    then
       perform private.refuse('leave_already_sent');
     end if;
     return 'true';
@@ -78,7 +81,7 @@ begin
   end if;
 
   insert into public.leave_requests (id, company_id, member_id, kind, from_date, to_date, note, recorded_by)
-  values (p_id, p_company, p_member, p_kind, p_from, p_to, nullif(btrim(p_note), ''), nullif(me.id, p_member));
+  values (p_id, p_company, p_member, p_kind, p_from, p_to, given_note, nullif(me.id, p_member));
   return 'true';
 exception when exclusion_violation then
   perform private.refuse('leave_overlaps');
@@ -223,13 +226,13 @@ begin
 
   return json_build_object(
     'id', request.id,
-    'memberId', requester.id,
     'name', requester.name,
     'kind', request.kind,
     'from', request.from_date,
     'to', request.to_date,
     'status', request.status,
     'note', request.note,
+    'files', private.attachments_of('leave', request.id),
     'rejectionReason', request.rejection_reason,
     'requested', private.leave_step(coalesce(request.recorded_by, requester.id), request.requested_at),
     'decided', private.leave_step(request.decided_by, request.decided_at),

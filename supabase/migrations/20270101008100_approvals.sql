@@ -4,7 +4,7 @@ create view private.pending_approvals (kind, id, company_id, requester_id, needs
 select 'leave'::text, * from private.pending_leave
 ;
 
--- Answers with what the requester is to be told, or null when the decision only repeats itself.
+-- Its `news` is what the requester is to be told, or null when the decision only repeats itself.
 create function public.decide(
   p_actor uuid, p_company uuid, p_kind text, p_id uuid, p_approve boolean, p_reason text default null
 ) returns json

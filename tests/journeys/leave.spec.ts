@@ -2,7 +2,10 @@ import { button, DESK, expect, expectAccessible, field, tab, test, text } from '
 import { sql } from '../support/company';
 import { askLeave, decideLeave, inDays } from '../support/leave';
 
-test('a worker asks for leave, is refused with a reason, and reads it in their own language', async ({ company, open }) => {
+test('a worker asks for leave, is refused with a reason, and reads it in their own language', async ({
+  company,
+  open,
+}) => {
   const worker = await open(company.worker, { locale: 'id-ID' });
   await tab(worker, 'Lainnya').click();
   await button(worker, 'Izin & cuti').click();
@@ -12,6 +15,16 @@ test('a worker asks for leave, is refused with a reason, and reads it in their o
   await expect(field(worker, 'Sampai tanggal')).toHaveValue(inDays(7));
   await field(worker, 'Sampai tanggal').fill(inDays(5));
   await field(worker, 'Keterangan (opsional)').fill('Pulang kampung');
+  const choosing = worker.waitForEvent('filechooser');
+  await button(worker, /dokumen/i).click();
+  await (
+    await choosing
+  ).setFiles({
+    name: 'undangan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4'),
+  });
+  await expect(text(worker, 'undangan.pdf')).toBeVisible();
   await button(worker, 'Kirim pengajuan').click();
   await expect(text(worker, /^Tanggal selesai tidak boleh/)).toBeVisible();
   await expectAccessible(worker);
@@ -22,12 +35,16 @@ test('a worker asks for leave, is refused with a reason, and reads it in their o
   await expect(worker.getByRole('alert').filter({ hasText: /server/ })).toBeVisible();
   await worker.context().setOffline(false);
   await button(worker, 'Kirim pengajuan').click();
-  await expect(button(worker, /^Cuti Menunggu/)).toBeVisible();
+  await expect(button(worker, /^Cuti Menunggu/)).toHaveCount(1);
+  await expect
+    .poll(() => sql('select from storage.objects where name like $1', `${company.id}/%`))
+    .toHaveLength(1);
 
   const manager = await open(company.manager);
   await expect(text(manager, 'Approvals (1)')).toBeVisible();
   await button(manager, /^Budi Santoso Annual leave/).click();
   await expect(text(manager, 'Pulang kampung')).toBeVisible();
+  await expect(button(manager, 'Open undangan.pdf')).toBeVisible();
   await expectAccessible(manager);
   await button(manager, 'Reject').click();
   await button(manager, 'Reject request').click();
@@ -50,8 +67,14 @@ test('a worker asks for leave, is refused with a reason, and reads it in their o
   await expect(button(worker, 'Notifikasi')).toBeVisible();
 });
 
-test('a manager clears the list, but not their own request, and records leave for a labourer', async ({ company, open }) => {
-  await sql(`insert into members (company_id, name, role, permissions) values ($1, 'Yanto', 'worker', '{}')`, company.id);
+test('a manager clears the list, but not their own request, and records leave for a labourer', async ({
+  company,
+  open,
+}) => {
+  await sql(
+    `insert into members (company_id, name, role, permissions) values ($1, 'Yanto', 'worker', '{}')`,
+    company.id,
+  );
   const contested = await askLeave(company.worker, 3);
   const own = await askLeave(company.manager, 3);
   const page = await open(company.manager, DESK);
@@ -101,5 +124,5 @@ test('a long inbox loads as it is scrolled, and is searched whole', async ({ com
     await expect(text(page, /^News 1$/)).toBeVisible({ timeout: 500 });
   }).toPass();
   await button(page, 'Mark all as read').click();
-  await expect(text(page, /^New$/)).toBeHidden();
+  await expect(text(page, /^New ·/)).toBeHidden();
 });

@@ -50,4 +50,6 @@ export const leave = {
       'This request arrived before you changed it. Cancel it in the list, then send a new one.',
     leave_not_cancellable: 'You can no longer cancel this leave. Ask a manager or an admin.',
   },
+  attachment: 'Attachment (optional)',
+  noAttachment: 'No attachment',
 };

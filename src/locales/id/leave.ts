@@ -50,4 +50,6 @@ export const leave = {
       'Pengajuan ini sudah terkirim sebelum Anda ubah. Batalkan di daftar, lalu ajukan yang baru.',
     leave_not_cancellable: 'Anda tidak bisa lagi membatalkan izin ini. Hubungi manajer atau admin.',
   },
+  attachment: 'Lampiran (opsional)',
+  noAttachment: 'Belum ada lampiran',
 };

@@ -1,17 +1,21 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useState } from 'react';
-import { Badge, Button, ListScreen, Row, SearchField } from '@/components/kit';
+import { Badge, Button, ListScreen, Row, SearchField, Text } from '@/components/kit';
 import { type InboxMessage, useInbox, useMarkRead } from '@/hooks/inbox';
+import { useToday } from '@/hooks/time';
 import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { type Day, dayOf } from '@domain/time';
 
-function MessageRow({ message }: { message: InboxMessage }) {
+function MessageRow({ message, today }: { message: InboxMessage; today: Day }) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
   const linkTo = useLinkTo();
   const markRead = useMarkRead();
   const { id, title, body, link, at, isUnread } = message;
+  const day = dayOf(at, format.zone);
+  const when = day === today ? format.time(at) : format.dayAndMonth(day);
 
   function read() {
     // Without signal it stays unread, which must not keep the record from opening.
@@ -22,8 +26,16 @@ function MessageRow({ message }: { message: InboxMessage }) {
   return (
     <Row
       title={title[language]}
-      detail={`${body[language]}\n${format.dateTime(at)}`}
-      badge={isUnread && <Badge tone="warning" label={t('inbox.unread')} />}
+      detail={body[language]}
+      badge={
+        isUnread ? (
+          <Badge tone="warning" label={`${t('inbox.unread')} · ${when}`} />
+        ) : (
+          <Text kind="caption" style={{ flexShrink: 0 }}>
+            {when}
+          </Text>
+        )
+      }
       onPress={link || isUnread ? read : undefined}
     />
   );
@@ -32,6 +44,7 @@ function MessageRow({ message }: { message: InboxMessage }) {
 export function InboxScreen() {
   const t = useT();
   const markRead = useMarkRead();
+  const today = useToday();
   const [search, setSearch] = useState('');
   const { firstPage, ...list } = useInbox(search);
   const [newest] = list.items;
@@ -46,7 +59,7 @@ export function InboxScreen() {
           <SearchField label={t('inbox.search')} value={search} onChange={setSearch} />
         )
       }
-      row={(message) => <MessageRow message={message} />}
+      row={(message) => <MessageRow message={message} today={today} />}
       empty={
         isSearching
           ? { icon: 'search-outline', title: t('common.noMatch'), text: t('common.noMatchHelp') }

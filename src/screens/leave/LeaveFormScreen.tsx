@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AttachmentsField } from '@/components/attachments';
 import {
   Card,
   ChoiceField,
@@ -16,6 +18,8 @@ import { useLeaveMembers, useSendLeave } from '@/hooks/leave';
 import { useGoBack } from '@/hooks/navigation';
 import { useToday } from '@/hooks/time';
 import { useLanguage, useT } from '@/locales';
+import { useFormat } from '@/locales/format';
+import { day } from '@domain/fields';
 import { LEAVE_KINDS, LEAVE_NAMES, type LeaveForm, leaveForm } from '@domain/leave';
 
 function MemberField({ form }: { form: Form<LeaveForm> }) {
@@ -35,6 +39,20 @@ function MemberField({ form }: { form: Form<LeaveForm> }) {
   );
 }
 
+function DayField({ form, name }: { form: Form<LeaveForm>; name: 'from' | 'to' }) {
+  const t = useT();
+  const format = useFormat();
+  const chosen = day.safeParse(useWatch({ control: form.control, name })).data;
+  return (
+    <DateField
+      form={form}
+      name={name}
+      label={t(`leave.${name}`)}
+      hint={chosen && format.fullDay(chosen)}
+    />
+  );
+}
+
 function LeaveFormScreen({ forAnother }: { forAnother: boolean }) {
   const t = useT();
   const language = useLanguage();
@@ -44,7 +62,14 @@ function LeaveFormScreen({ forAnother }: { forAnother: boolean }) {
   const send = useSendLeave({ approve: forAnother });
   const form = useForm(
     leaveForm,
-    { memberId: forAnother ? '' : me.id, kind: 'permit', from: today, to: today, note: '' },
+    {
+      memberId: forAnother ? '' : me.id,
+      kind: 'permit',
+      from: today,
+      to: today,
+      note: '',
+      files: [],
+    },
     async (leave) => {
       await send(leave);
       toast(t(forAnother ? 'leave.recorded' : 'leave.sent'));
@@ -85,9 +110,10 @@ function LeaveFormScreen({ forAnother }: { forAnother: boolean }) {
             detail: t(`leave.kindHelp.${kind}`),
           }))}
         />
-        <DateField form={form} name="from" label={t('leave.from')} />
-        <DateField form={form} name="to" label={t('leave.to')} />
+        <DayField form={form} name="from" />
+        <DayField form={form} name="to" />
         <TextField form={form} name="note" kind="note" label={t('leave.note')} />
+        <AttachmentsField form={form} name="files" label={t('leave.attachment')} />
       </Card>
     </FormScreen>
   );

@@ -22,6 +22,7 @@ import { useFormat } from '@/locales/format';
 import { LEAVE_NAMES } from '@domain/leave';
 import { CancelLeaveButton } from './CancelLeaveButton';
 import { LeaveBadge } from './LeaveBadge';
+import { LeaveFiles } from './LeaveFiles';
 import { TallyCard } from './TallyCard';
 
 function Summary({ leave }: { leave: Leave }) {
@@ -32,9 +33,11 @@ function Summary({ leave }: { leave: Leave }) {
       <Inline>
         <Avatar solid name={leave.name} />
         <Fill>
-          <Text kind="strong">{leave.name}</Text>
+          <Inline gap={0.5} style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+            <Text kind="strong">{leave.name}</Text>
+            <LeaveBadge status={leave.status} />
+          </Inline>
         </Fill>
-        <LeaveBadge status={leave.status} />
       </Inline>
       <Stack gap={0.5}>
         <Text kind="title">{format.period(leave)}</Text>
@@ -105,6 +108,7 @@ export function LeaveScreen({ leaveId }: { leaveId: string }) {
           <Columns
             side={
               <>
+                <LeaveFiles leave={leave} />
                 <Steps leave={leave} />
                 <TallyCard tally={leave.tally} />
               </>

@@ -4,7 +4,10 @@ import { askLeave, decideLeave } from '../../support/leave';
 import { install, reopen, see, tap, type } from '../support/app';
 
 const leaveOf = (member) =>
-  sql('select id, kind, status, note from leave_requests where member_id = $1 order by requested_at', member.id);
+  sql(
+    'select id, kind, status, note from leave_requests where member_id = $1 order by requested_at',
+    member.id,
+  );
 
 test('a worker asks for leave, and opens the decision from the bell', async () => {
   const { worker, manager } = await newCompany();
@@ -46,5 +49,8 @@ test('a manager rejects one request, and records leave for the worker', async ()
   await tap(worker.name, 'radio');
   await tap('Record and approve');
   await see('Approved');
-  expect(await leaveOf(worker)).toMatchObject([{ status: 'rejected' }, { kind: 'permit', status: 'approved' }]);
+  expect(await leaveOf(worker)).toMatchObject([
+    { status: 'rejected' },
+    { kind: 'permit', status: 'approved' },
+  ]);
 });

@@ -7,7 +7,7 @@ const memberId = '5d41402a-bc4b-2a76-b971-9d911017c592';
 
 const problemsOf = (typed) =>
   leaveForm
-    .safeParse({ memberId, kind: 'sick', note: '', ...typed })
+    .safeParse({ memberId, kind: 'sick', note: '', files: [], ...typed })
     .error?.issues.map(({ path, message }) => `${path}: ${message}`) ?? [];
 
 test('leave lasts from one day to a year', () => {

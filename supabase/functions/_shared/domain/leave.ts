@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pickedFiles } from './attachments.ts';
 import { Constants, type Enums } from './database.types.ts';
 import { chosenId, day, optionalText } from './fields.ts';
 import type { Words } from './notifications.ts';
@@ -24,7 +25,7 @@ const hasDates = ({ value }: { value: unknown }) => leaveFacts.safeParse(value).
 const besideLastDay = (error: string) => ({ path: ['to'], error, when: hasDates });
 
 export const leaveForm = leaveFacts
-  .extend({ memberId: chosenId, note: optionalText })
+  .extend({ memberId: chosenId, note: optionalText, files: pickedFiles })
   .refine(({ from, to }) => from <= to, besideLastDay('leaveEndsFirst'))
   .refine(({ from, to }) => to <= dayAfter(from, 365), besideLastDay('leaveTooLong'));
 
