@@ -9,5 +9,6 @@ export const REQUIRED_SETTINGS = [
 
 export const settings = {
   supabase: url?.startsWith('http') && key ? { url, key } : null,
+  appUrl: process.env.EXPO_PUBLIC_APP_URL?.trim() || null,
   mapStyleUrl: process.env.EXPO_PUBLIC_MAP_STYLE_URL?.trim() || null,
 };

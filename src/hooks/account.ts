@@ -4,12 +4,14 @@ import { languageKey } from '@/db/account';
 import { transact } from '@/db/store';
 import { newId } from '@/device/ids';
 import { i18n, type Language } from '@/locales';
-import { createCompany, updateProfile } from '@/services/account';
+import { chooseBreak, createCompany, fetchCompanySettings, fetchDeletionRequest, fetchSetUp, requestDeletion, updateCompany, updateProfile, withdrawDeletionRequest } from '@/services/account';
 import { signInWithCode, signInWithPassword } from '@/services/auth';
 import { sync } from '@/sync/sync';
-import type { NewCompany, Profile } from '@domain/account';
+import type { CompanySettingsForm, NewCompany, Profile } from '@domain/account';
 import { Unreachable } from '@domain/refusal';
-import { useWrite } from './data';
+import { useRead, useWrite } from './data';
+
+export type { CompanySettings } from '@/services/account';
 
 export { mailCode, setPassword } from '@/services/auth';
 
@@ -44,4 +46,25 @@ export const useUpdateProfile = () =>
 export async function chooseLanguage(language: Language) {
   await i18n.changeLanguage(language);
   await transact(async (tx) => tx.set(languageKey, language));
+}
+
+export const useCompanySettings = () => useRead(['companySettings'], fetchCompanySettings);
+
+export const useUpdateCompany = () =>
+  useWrite(async (form: CompanySettingsForm, { companyId }) => {
+    await updateCompany(companyId, form);
+    await sync();
+  });
+
+export const useChooseBreak = () => useWrite((minutes: number, { companyId }) => chooseBreak(companyId, minutes));
+
+/** Which of a new company's first steps are done. */
+export const useSetUp = () => useRead(['setUp'], fetchSetUp);
+
+export function useDeletionRequest() {
+  return {
+    query: useRead(['deletionRequest'], fetchDeletionRequest),
+    request: useWrite((_: void, { companyId }) => requestDeletion(companyId)),
+    withdraw: useWrite((_: void, { companyId }) => withdrawDeletionRequest(companyId)),
+  };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Database } from '@domain/database.types';
 import { Refusal, refusalFromDatabase, Unreachable } from '@domain/refusal';
 import { supabase } from './client';
+import { nameFormerMembers } from './former-members';
 
 type Functions = Database['public']['Functions'];
 
@@ -10,7 +11,7 @@ type Functions = Database['public']['Functions'];
 export const saved = z.literal(true);
 
 function understood<T>(reply: z.ZodType<T>, data: unknown) {
-  const parsed = reply.safeParse(data);
+  const parsed = reply.safeParse(nameFormerMembers(data));
   if (!parsed.success) throw new Unreachable(parsed.error.message);
   return parsed.data;
 }

@@ -29,10 +29,14 @@ create table public.members (
   permissions public.permission[] not null,
   deactivated_at timestamptz,
   active boolean not null generated always as (deactivated_at is null) stored,
+  -- The row outlives the person, so that their hours and amounts still add up.
+  deleted_at timestamptz check (deleted_at is null or deactivated_at is not null),
   created_at timestamptz not null default now(),
   unique (id, company_id),
   unique (user_id, company_id),
-  constraint workers_watch_nobody check (role <> 'worker' or not permissions && '{map,attendance}')
+  constraint workers_watch_nobody check (
+    role <> 'worker' or not permissions && '{map,attendance,schedule,leaveApprove,payroll}'
+  )
 );
 create index on public.members (company_id);
 

@@ -19,3 +19,85 @@ using (
   member_id = any (array(select private.my_member_ids()))
   or company_id = any (array(select private.companies_granting('payroll')))
 );
+
+create function private.wage_json(wage public.wages) returns json
+language sql stable
+return json_build_object(
+  'from', wage.effective_from, 'daily', wage.daily_wage, 'overtimeHourly', wage.overtime_hourly
+);
+
+-- The wage that lists show: the one in force, or else the first to come.
+create view private.listed_wages as
+select distinct on (w.company_id, w.member_id) w.company_id, w.member_id, private.wage_json(w) as wage
+from public.wages w
+join public.companies c on c.id = w.company_id,
+lateral (select w.effective_from - private.local_date(now(), c.timezone) as days) ahead
+order by w.company_id, w.member_id, ahead.days > 0, abs(ahead.days);
+
+create function public.wage_list(p_company uuid) returns json
+language plpgsql stable security definer set search_path = '' as $$
+begin
+  perform private.me(p_company, '{payroll}');
+  return (
+    with wages as materialized (select * from private.listed_wages where company_id = p_company)
+    select coalesce(json_agg(listed order by not listed.active, lower(listed.name)), '[]')
+    from (
+      select m.id, m.name, m.active, w.wage
+      from public.members m left join wages w on w.member_id = m.id
+      where m.company_id = p_company and m.deleted_at is null
+    ) listed
+  );
+end $$;
+
+create function public.wage_history(p_company uuid, p_member uuid) returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  me public.members := private.me(p_company, '{payroll}');
+  member public.members := private.colleague(me, p_member);
+begin
+  return json_build_object(
+    'name', member.name,
+    'firstDay', least(
+      (select private.local_date(member.created_at, timezone) from public.companies where id = p_company),
+      (select min(work_date) from public.shifts where member_id = p_member)
+    ),
+    'wages', (
+      select coalesce(json_agg(private.wage_json(w) order by effective_from desc), '[]')
+      from public.wages w where member_id = p_member
+    )
+  );
+end $$;
+
+create function private.check_wage_setter(company uuid, member uuid) returns void
+language plpgsql stable set search_path = '' as $$
+declare
+  me public.members := private.me(company, '{payroll}');
+begin
+  if (private.colleague(me, member)).id = me.id and me.role <> 'admin' then
+    perform private.refuse('own_wage');
+  end if;
+end $$;
+
+create function public.set_wage(
+  p_company uuid, p_member uuid, p_from date, p_daily bigint, p_overtime_hourly bigint
+) returns json
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.check_wage_setter(p_company, p_member);
+  insert into public.wages (company_id, member_id, effective_from, daily_wage, overtime_hourly)
+  values (p_company, p_member, p_from, p_daily, p_overtime_hourly)
+  on conflict (member_id, effective_from) do update
+  set daily_wage = excluded.daily_wage, overtime_hourly = excluded.overtime_hourly;
+  return 'true';
+end $$;
+
+create function public.remove_wage(p_company uuid, p_member uuid, p_from date) returns json
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.check_wage_setter(p_company, p_member);
+  delete from public.wages where member_id = p_member and effective_from = p_from;
+  return 'true';
+end $$;
+
+grant execute on function public.wage_list, public.wage_history, public.set_wage, public.remove_wage
+to authenticated;

@@ -3,8 +3,8 @@ import { setCreatingCompany, useOpenMembership } from '@/context/session';
 import { useCreateCompany } from '@/hooks/account';
 import { useT } from '@/locales';
 import { companyForm } from '@domain/account';
-import { TIMEZONES } from '@domain/time';
 import { EntryLayout } from './EntryLayout';
+import { timezoneChoices } from './timezone-choices';
 
 export function NewCompanyScreen() {
   const t = useT();
@@ -30,11 +30,7 @@ export function NewCompanyScreen() {
           form={form}
           name="timezone"
           label={t('account.timezone')}
-          choices={TIMEZONES.map((zone) => ({
-            value: zone,
-            label: zone,
-            detail: t(`account.timezones.${zone}`),
-          }))}
+          choices={timezoneChoices(t)}
         />
       </Card>
     </EntryLayout>

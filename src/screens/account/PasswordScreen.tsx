@@ -1,4 +1,4 @@
-import { Card, Screen, SubmitButton, Text, TextField, toast, useForm } from '@/components/kit';
+import { Card, FormScreen, Text, TextField, toast, useForm } from '@/components/kit';
 import { setPassword } from '@/hooks/account';
 import { useGoBack } from '@/hooks/navigation';
 import { useT } from '@/locales';
@@ -14,11 +14,7 @@ export function PasswordScreen() {
   });
 
   return (
-    <Screen
-      title={t('account.password')}
-      width="form"
-      footer={<SubmitButton form={form} label={t('common.save')} />}
-    >
+    <FormScreen title={t('account.password')} form={form}>
       <Card>
         <Text>{t('account.passwordHelp')}</Text>
         <TextField
@@ -29,6 +25,6 @@ export function PasswordScreen() {
           hint={t('account.passwordHint')}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,28 +1,17 @@
-import { Card, Screen, SubmitButton, TextField, toast, useForm } from '@/components/kit';
+import { Card, FormScreen, TextField, useForm } from '@/components/kit';
+import { useSaveAndLeave } from '@/components/save-and-leave';
 import { useMember } from '@/context/MemberProvider';
 import { useUpdateProfile } from '@/hooks/account';
-import { useGoBack } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { profileForm } from '@domain/account';
 
 export function ProfileScreen() {
   const t = useT();
-  const goBack = useGoBack();
   const { name, phone, company } = useMember();
-  const update = useUpdateProfile();
-  const form = useForm(profileForm, { name, phone: phone ?? '' }, async (profile) => {
-    await update(profile);
-    toast(t('common.saved'));
-    goBack();
-  });
+  const form = useForm(profileForm, { name, phone: phone ?? '' }, useSaveAndLeave(useUpdateProfile()));
 
   return (
-    <Screen
-      title={t('account.profile')}
-      subtitle={company.name}
-      width="form"
-      footer={<SubmitButton form={form} label={t('common.save')} />}
-    >
+    <FormScreen title={t('account.profile')} subtitle={company.name} form={form}>
       <Card>
         <TextField form={form} name="name" kind="name" label={t('account.yourName')} />
         <TextField
@@ -33,6 +22,6 @@ export function ProfileScreen() {
           hint={t('account.phoneHint')}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, ChoiceSheet, ConfirmSheet, List, Notice, Row, Screen } from '@/components/kit';
-import { useMember } from '@/context/MemberProvider';
+import { useMay, useMember } from '@/context/MemberProvider';
 import { usePhone } from '@/context/phone';
 import { openCompany, setCreatingCompany, signOut } from '@/context/session';
 import { canOpenSystemSettings, openSystemSettings } from '@/device/system-settings';
@@ -59,6 +59,8 @@ export function SettingsScreen() {
   const open = useOpen();
   const language = useLanguage();
   const { company } = useMember();
+  const isAdmin = useMay('admin');
+  const setsWages = useMay('payroll');
   const [sheet, setSheet] = useState<'company' | 'language' | 'logOut'>();
   const close = () => setSheet(undefined);
 
@@ -72,6 +74,12 @@ export function SettingsScreen() {
           detail={[company.name, company.timezone]}
           onPress={() => setSheet('company')}
         />
+        {isAdmin && (
+          <Row icon="options-outline" title={t('account.companySettings')} detail={t('account.companySettingsHelp')} onPress={() => open('company')} />
+        )}
+        {setsWages && <Row icon="cash-outline" title={t('members.wages.title')} onPress={() => open('wages')} />}
+      </List>
+      <List>
         <Row
           icon="language-outline"
           title={t('account.language')}
@@ -87,6 +95,7 @@ export function SettingsScreen() {
             onPress={() => openSystemSettings()}
           />
         )}
+      <Row icon="trash-outline" title={t('account.deletion.title')} onPress={() => open('deleteAccount')} />
       </List>
       <PhoneList />
       <Button

@@ -1,54 +1,73 @@
 import { useState } from 'react';
-import {
-  Avatar,
-  Badge,
-  Button,
-  ListScreen,
-  matchesSearch,
-  Row,
-  SearchField,
-} from '@/components/kit';
-import { useMember } from '@/context/MemberProvider';
-import { useMembers } from '@/hooks/members';
+import { Avatar, Button, Chip, Chips, IconButton, ListScreen, matchesSearch, Notice, Row, SearchField } from '@/components/kit';
+import { useMay, useMember } from '@/context/MemberProvider';
+import { type ListedMember, useMembers } from '@/hooks/members';
 import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
+import { StatusBadge } from './StatusBadge';
+
+const FILTERS = ['all', 'worker', 'manager', 'admin', 'invited', 'noLogin', 'inactive'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const passes = (filter: Filter) => ({ role, status }: ListedMember) => ['all', role, status].includes(filter);
+
+function labelOf(filter: Filter) {
+  if (filter === 'all') return 'common.all';
+  return filter === 'worker' || filter === 'manager' || filter === 'admin'
+    ? (`members.roles.${filter}` as const)
+    : (`members.statuses.${filter}` as const);
+}
 
 export function MembersScreen() {
   const t = useT();
   const open = useOpen();
   const query = useMembers();
   const { company } = useMember();
+  const setsWages = useMay('payroll');
   const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const members = query.data ?? [];
+  const toDelete = members.filter(({ status, deletionRequestedAt }) => status === 'deleting' || deletionRequestedAt !== null);
 
   return (
     <ListScreen
       title={t('members.title')}
       subtitle={company.name}
       query={query}
-      toolbar={<SearchField label={t('members.search')} value={search} onChange={setSearch} />}
-      items={(query.data ?? []).filter(({ name, email }) => matchesSearch(search, name, email))}
-      row={({ name, email, role, active }) => (
+      actions={setsWages && <IconButton icon="cash-outline" label={t('members.wages.title')} onPress={() => open('wages')} />}
+      toolbar={
+        <>
+          <SearchField label={t('members.search')} value={search} onChange={setSearch} />
+          <Chips>
+            {FILTERS.map((each) => {
+              const count = members.filter(passes(each)).length;
+              return (count > 0 || each === filter) && (
+                <Chip key={each} label={`${t(labelOf(each))} ${count}`} chosen={each === filter} onPress={() => setFilter(each)} />
+              );
+            })}
+          </Chips>
+        </>
+      }
+      header={toDelete.length > 0 && toDelete.map(({ id, name, status }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          text={status === 'deleting' ? t('members.deletion.unfinished') : t('members.deletion.requested', { name })}
+          onPress={() => open('member', { memberId: id })}
+        />
+      ))}
+      items={members.filter(passes(filter)).filter(({ name, email }) => matchesSearch(search, name, email))}
+      row={({ id, name, role, status }) => (
         <Row
           leading={<Avatar name={name} />}
           title={name}
-          detail={[email]}
-          badge={
-            active ? (
-              <Badge label={t(`members.roles.${role}`)} />
-            ) : (
-              <Badge tone="bad" label={t('members.inactive')} />
-            )
-          }
+          detail={t(`members.roles.${role}`)}
+          trailing={status === 'active' ? undefined : <StatusBadge status={status} />}
+          onPress={() => open('member', { memberId: id })}
         />
       )}
       empty={{ icon: 'search-outline', title: t('common.noMatch'), text: t('common.noMatchHelp') }}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label={t('members.invite')}
-          onPress={() => open('invite')}
-        />
-      }
+      footer={<Button icon="person-add-outline" label={t('members.invite')} onPress={() => open('invite')} />}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rupiahOrZeroField } from './amounts.ts';
 import { email, name, oneTimeCode, optionalNpwp, optionalPhone } from './fields.ts';
 import { ROLES } from './permissions.ts';
 import { TIMEZONES } from './time.ts';
@@ -19,6 +20,26 @@ export const companyForm = z.object({
   timezone: z.enum(TIMEZONES),
 });
 
+const wholeNumber = (least: number, most: number, message: string) =>
+  z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number(message).min(least, message).max(most, message));
+
+export const companySettingsForm = companyForm.omit({ adminName: true }).extend({
+  workingDays: z.array(z.int().min(1).max(7)),
+  unpaidBreakMinutes: z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(wholeNumber(0, 240, 'breakMinutes').optional()),
+  approvalThreshold: rupiahOrZeroField,
+  pingRetentionDays: wholeNumber(7, 365, 'retentionDays'),
+});
+
+export const breakForm = z.object({ minutes: wholeNumber(0, 240, 'chooseBreak') });
+
 export const membership = z.object({
   id: z.string(),
   name: z.string(),
@@ -37,4 +58,5 @@ export const membership = z.object({
 
 export type Profile = z.output<typeof profileForm>;
 export type NewCompany = z.output<typeof companyForm>;
+export type CompanySettingsForm = z.output<typeof companySettingsForm>;
 export type Membership = z.output<typeof membership>;

@@ -3,24 +3,52 @@ import { Constants, type Enums } from './database.types.ts';
 export type Role = Enums<'member_role'>;
 export type Permission = Enums<'permission'>;
 
+/** From the most access to the least. */
 export const ROLES = Constants.public.Enums.member_role;
 
-const WORKER: Permission[] = ['clock', 'projects', 'stockUse'];
+const PERMISSION_GROUPS = ['clock', 'team', 'projects', 'stock', 'money'] as const;
 
-export const DEFAULT_PERMISSIONS: Record<Role, readonly Permission[]> = {
-  admin: Constants.public.Enums.permission,
-  manager: [
-    ...WORKER,
-    'crewClock',
-    'map',
-    'attendance',
-    'schedule',
-    'leaveApprove',
-    'projectsManage',
-    'stockManage',
-  ],
-  worker: WORKER,
+interface PermissionRule {
+  group: (typeof PERMISSION_GROUPS)[number];
+  /** This role and those above it start with the permission. */
+  from: Role;
+  /** It shows other people's positions or attendance, so `workers_watch_nobody` keeps it from workers. */
+  watches?: true;
+}
+
+/** Each is worded under `members.permissions`. Leaving one out, here or there, does not compile. */
+const RULES: Record<Permission, PermissionRule> = {
+  clock: { group: 'clock', from: 'worker' },
+  crewClock: { group: 'clock', from: 'manager' },
+  map: { group: 'team', from: 'manager', watches: true },
+  attendance: { group: 'team', from: 'manager', watches: true },
+  schedule: { group: 'team', from: 'manager', watches: true },
+  leaveApprove: { group: 'team', from: 'manager', watches: true },
+  projects: { group: 'projects', from: 'worker' },
+  projectsManage: { group: 'projects', from: 'manager' },
+  stockUse: { group: 'stock', from: 'worker' },
+  stockManage: { group: 'stock', from: 'manager' },
+  stockAdjust: { group: 'stock', from: 'admin' },
+  payroll: { group: 'money', from: 'admin', watches: true },
 };
+
+const where = (matches: (rule: PermissionRule) => boolean) =>
+  Constants.public.Enums.permission.filter((permission) => matches(RULES[permission]));
+
+const defaultsOf = (role: Role) => where(({ from }) => ROLES.indexOf(role) <= ROLES.indexOf(from));
+
+export const DEFAULT_PERMISSIONS: Record<Role, Permission[]> = {
+  admin: defaultsOf('admin'),
+  manager: defaultsOf('manager'),
+  worker: defaultsOf('worker'),
+};
+
+/** What a role may be given, by group. */
+export const grantableTo = (role: Role) =>
+  PERMISSION_GROUPS.map((group) => ({
+    group,
+    permissions: where((rule) => rule.group === group && !(rule.watches && role === 'worker')),
+  })).filter(({ permissions }) => permissions.length > 0);
 
 /** What a screen or an action asks of a member: a permission, or the admin role. */
 export type Requirement = Permission | 'admin';
