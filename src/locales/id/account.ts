@@ -106,7 +106,7 @@ export const account = {
     title: 'Hapus akun saya',
     removed: 'Yang dihapus',
     removedHelp:
-      'Nama, kontak, posisi, swafoto, dan berkas Anda. Akun masuk juga, kecuali masih dipakai di perusahaan lain.',
+      'Nama, kontak, posisi, selfie, dan berkas Anda. Akun masuk juga, kecuali masih dipakai di perusahaan lain.',
     kept: 'Yang tetap disimpan',
     keptHelp: 'Jam kerja dan nominal yang dibayar, atas nama “Mantan anggota”.',
     who: 'Dilakukan oleh admin',

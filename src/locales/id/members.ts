@@ -94,7 +94,7 @@ export const members = {
     action: 'Hapus anggota',
     hint: 'Data pribadi dihapus selamanya',
     title: 'Hapus {{name}}?',
-    help: 'Nama, kontak, posisi, swafoto, dan semua berkas yang ia unggah akan dihapus. Jam kerja dan nominal tetap ada atas nama “Mantan anggota”.',
+    help: 'Nama, kontak, posisi, selfie, dan semua berkas yang ia unggah akan dihapus. Jam kerja dan nominal tetap ada atas nama “Mantan anggota”.',
     warning:
       'Ini tidak bisa dibatalkan. Lunasi dulu upahnya, dan simpan foto serta dokumen proyek darinya yang masih diperlukan.',
     confirm: 'Hapus selamanya',
