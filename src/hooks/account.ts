@@ -4,7 +4,17 @@ import { languageKey } from '@/db/account';
 import { transact } from '@/db/store';
 import { newId } from '@/device/ids';
 import { i18n, type Language } from '@/locales';
-import { chooseBreak, createCompany, fetchCompanySettings, fetchDeletionRequest, fetchSetUp, requestDeletion, updateCompany, updateProfile, withdrawDeletionRequest } from '@/services/account';
+import {
+  chooseBreak,
+  createCompany,
+  fetchCompanySettings,
+  fetchDeletionRequest,
+  fetchSetUp,
+  requestDeletion,
+  updateCompany,
+  updateProfile,
+  withdrawDeletionRequest,
+} from '@/services/account';
 import { signInWithCode, signInWithPassword } from '@/services/auth';
 import { sync } from '@/sync/sync';
 import type { CompanySettingsForm, NewCompany, Profile } from '@domain/account';
@@ -56,7 +66,8 @@ export const useUpdateCompany = () =>
     await sync();
   });
 
-export const useChooseBreak = () => useWrite((minutes: number, { companyId }) => chooseBreak(companyId, minutes));
+export const useChooseBreak = () =>
+  useWrite((minutes: number, { companyId }) => chooseBreak(companyId, minutes));
 
 /** Which of a new company's first steps are done. */
 export const useSetUp = () => useRead(['setUp'], fetchSetUp);

@@ -1,5 +1,19 @@
 import { useMember } from '@/context/MemberProvider';
-import { attachLogin, deactivateMember, deleteMember, fetchMemberPage, fetchMembers, fetchWageHistory, fetchWages, inviteMember, reactivateMember, removeWage, setAccess, setWage, updateMember } from '@/services/members';
+import {
+  attachLogin,
+  deactivateMember,
+  deleteMember,
+  fetchMemberPage,
+  fetchMembers,
+  fetchWageHistory,
+  fetchWages,
+  inviteMember,
+  reactivateMember,
+  removeWage,
+  setAccess,
+  setWage,
+  updateMember,
+} from '@/services/members';
 import type { InvitationForm, MemberTarget } from '@domain/members';
 import { useRead, useWrite } from './data';
 
@@ -24,7 +38,10 @@ export const useInviteMember = () =>
     return request.id;
   });
 
-function useChange<Input = void>(memberId: string, change: (target: MemberTarget, input: Input) => Promise<unknown>) {
+function useChange<Input = void>(
+  memberId: string,
+  change: (target: MemberTarget, input: Input) => Promise<unknown>,
+) {
   return useWrite((input: Input, { companyId }) => change({ companyId, memberId }, input));
 }
 

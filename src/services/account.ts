@@ -29,23 +29,40 @@ export const fetchCompanySettings = (companyId: string) =>
   rpc('company_settings', { p_company: companyId }, companySettings);
 
 export const updateCompany = (companyId: string, form: CompanySettingsForm) =>
-  rpc('update_company', {
-    p_company: companyId, p_name: form.name, p_npwp: form.npwp, p_timezone: form.timezone,
-    p_working_days: form.workingDays, p_break_minutes: form.unpaidBreakMinutes,
-    p_approval_threshold: form.approvalThreshold, p_retention_days: form.pingRetentionDays,
-  }, saved);
+  rpc(
+    'update_company',
+    {
+      p_company: companyId,
+      p_name: form.name,
+      p_npwp: form.npwp,
+      p_timezone: form.timezone,
+      p_working_days: form.workingDays,
+      p_break_minutes: form.unpaidBreakMinutes,
+      p_approval_threshold: form.approvalThreshold,
+      p_retention_days: form.pingRetentionDays,
+    },
+    saved,
+  );
 
 export const chooseBreak = (companyId: string, minutes: number) =>
   rpc('choose_break', { p_company: companyId, p_minutes: minutes }, saved);
 
 export const fetchSetUp = (companyId: string) =>
-  rpc('company_set_up', { p_company: companyId },
-    z.object({ break: z.boolean(), project: z.boolean(), crew: z.boolean(), wages: z.boolean() }));
+  rpc(
+    'company_set_up',
+    { p_company: companyId },
+    z.object({ break: z.boolean(), project: z.boolean(), crew: z.boolean(), wages: z.boolean() }),
+  );
 
 export const fetchDeletionRequest = (companyId: string) =>
-  rpc('my_deletion_request', { p_company: companyId }, z.object({ requestedAt: z.number().nullable() }));
+  rpc(
+    'my_deletion_request',
+    { p_company: companyId },
+    z.object({ requestedAt: z.number().nullable() }),
+  );
 
-export const requestDeletion = (companyId: string) => rpc('request_deletion', { p_company: companyId }, saved);
+export const requestDeletion = (companyId: string) =>
+  rpc('request_deletion', { p_company: companyId }, saved);
 
 export const withdrawDeletionRequest = (companyId: string) =>
   rpc('withdraw_deletion_request', { p_company: companyId }, saved);

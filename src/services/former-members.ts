@@ -7,7 +7,9 @@ const FORMER_MEMBER = 'Former\u00a0member';
 export function nameFormerMembers(reply: unknown) {
   if (typeof reply !== 'object' || reply === null) return reply;
   const visit = (value: unknown, key: string | number) =>
-    value === FORMER_MEMBER ? Reflect.set(reply, key, getI18n().t('members.former')) : nameFormerMembers(value);
+    value === FORMER_MEMBER
+      ? Reflect.set(reply, key, getI18n().t('members.former'))
+      : nameFormerMembers(value);
 
   if (Array.isArray(reply)) reply.forEach(visit);
   else for (const key in reply) visit(Reflect.get(reply, key), key);

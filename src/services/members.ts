@@ -25,7 +25,9 @@ const memberPage = listedMember.extend({
   wage: wage.nullable(),
 });
 
-const wageList = z.array(z.object({ id: z.string(), name: z.string(), active: z.boolean(), wage: wage.nullable() }));
+const wageList = z.array(
+  z.object({ id: z.string(), name: z.string(), active: z.boolean(), wage: wage.nullable() }),
+);
 
 const wageHistory = z.object({ name: z.string(), firstDay: z.string(), wages: z.array(wage) });
 
@@ -33,15 +35,21 @@ export type ListedMember = z.output<typeof listedMember>;
 export type MemberPage = z.output<typeof memberPage>;
 export type WageHistory = z.output<typeof wageHistory>;
 
-const who = ({ companyId, memberId }: MemberTarget) => ({ p_company: companyId, p_member: memberId });
+const who = ({ companyId, memberId }: MemberTarget) => ({
+  p_company: companyId,
+  p_member: memberId,
+});
 
-export const fetchMembers = (companyId: string) => rpc('member_list', { p_company: companyId }, memberList);
+export const fetchMembers = (companyId: string) =>
+  rpc('member_list', { p_company: companyId }, memberList);
 
-export const fetchMemberPage = (target: MemberTarget) => rpc('member_page', who(target), memberPage);
+export const fetchMemberPage = (target: MemberTarget) =>
+  rpc('member_page', who(target), memberPage);
 
 export const inviteMember = (invitation: Invitation) => invoke('invite-member', invitation, saved);
 
-export const attachLogin = (target: MemberTarget, email: string) => invoke('attach-login', { ...target, email }, saved);
+export const attachLogin = (target: MemberTarget, email: string) =>
+  invoke('attach-login', { ...target, email }, saved);
 
 export const updateMember = (target: MemberTarget, { name, phone }: Profile) =>
   rpc('update_member', { ...who(target), p_name: name, p_phone: phone }, saved);
@@ -49,18 +57,26 @@ export const updateMember = (target: MemberTarget, { name, phone }: Profile) =>
 export const setAccess = (target: MemberTarget, { role, permissions }: Access) =>
   rpc('set_access', { ...who(target), p_role: role, p_permissions: permissions }, saved);
 
-export const deactivateMember = (target: MemberTarget) => rpc('deactivate_member', who(target), saved);
+export const deactivateMember = (target: MemberTarget) =>
+  rpc('deactivate_member', who(target), saved);
 
-export const reactivateMember = (target: MemberTarget) => rpc('reactivate_member', who(target), saved);
+export const reactivateMember = (target: MemberTarget) =>
+  rpc('reactivate_member', who(target), saved);
 
 export const deleteMember = (target: MemberTarget) => invoke('delete-member', target, saved);
 
-export const fetchWages = (companyId: string) => rpc('wage_list', { p_company: companyId }, wageList);
+export const fetchWages = (companyId: string) =>
+  rpc('wage_list', { p_company: companyId }, wageList);
 
-export const fetchWageHistory = (target: MemberTarget) => rpc('wage_history', who(target), wageHistory);
+export const fetchWageHistory = (target: MemberTarget) =>
+  rpc('wage_history', who(target), wageHistory);
 
 export const setWage = (target: MemberTarget, { from, daily, overtimeHourly }: Wage) =>
-  rpc('set_wage', { ...who(target), p_from: from, p_daily: daily, p_overtime_hourly: overtimeHourly }, saved);
+  rpc(
+    'set_wage',
+    { ...who(target), p_from: from, p_daily: daily, p_overtime_hourly: overtimeHourly },
+    saved,
+  );
 
 export const removeWage = (target: MemberTarget, { from }: Wage) =>
   rpc('remove_wage', { ...who(target), p_from: from }, saved);

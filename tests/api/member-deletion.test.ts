@@ -15,18 +15,31 @@ beforeEach(async () => {
   ({ admin, manager, worker } = company);
 });
 
-const erase = (member = worker, by = admin) => by.invoke('delete-member', { companyId: member.companyId, memberId: member.id });
+const erase = (member = worker, by = admin) =>
+  by.invoke('delete-member', { companyId: member.companyId, memberId: member.id });
 
 async function upload(member, path) {
-  const { error } = await (await member.client()).storage.from('files').upload(path, JPEG, { contentType: 'image/jpeg' });
+  const { error } = await (
+    await member.client()
+  ).storage
+    .from('files')
+    .upload(path, JPEG, { contentType: 'image/jpeg' });
   expect(error).toBeNull();
   return path;
 }
 
 const addTask = (title) =>
-  sql('insert into tasks (company_id, project_id, assignee_id, title) values ($1, $2, $3, $4)', company.id, company.project.id, worker.id, title);
+  sql(
+    'insert into tasks (company_id, project_id, assignee_id, title) values ($1, $2, $3, $4)',
+    company.id,
+    company.project.id,
+    worker.id,
+    title,
+  );
 const taskTitles = async () =>
-  (await sql('select title from tasks where company_id = $1 order by created_at', company.id)).map(({ title }) => title);
+  (await sql('select title from tasks where company_id = $1 order by created_at', company.id)).map(
+    ({ title }) => title,
+  );
 
 /** The worker uses the whole app under values that nothing else in the database has. */
 async function useEverything() {
@@ -38,7 +51,13 @@ async function useEverything() {
   const now = Date.now();
 
   await worker.call('update_profile', { ...ours, p_name: name, p_phone: `+62${phone}` });
-  await admin.call('set_wage', { ...ours, p_member: worker.id, p_from: '2026-01-01', p_daily: 150_000, p_overtime_hourly: 25_000 });
+  await admin.call('set_wage', {
+    ...ours,
+    p_member: worker.id,
+    p_from: '2026-01-01',
+    p_daily: 150_000,
+    p_overtime_hourly: 25_000,
+  });
   await consent(worker, true, now - 60 * HOUR);
 
   const forgotten = await clockIn(worker, now - 50 * HOUR, place);
@@ -47,58 +66,83 @@ async function useEverything() {
   const files = [await upload(worker, `${company.id}/${worked}/selfie.jpg`)];
   await clockOut(worker, worked, now - 2 * HOUR, place);
   const active = await clockIn(worker, now - HOUR, place);
-  await worker.call('record_pings', { p_shift: active, p_sent_at: Date.now(), p_pings: [[now - MINUTE, lat, lng, 9, 0, 80]] });
+  await worker.call('record_pings', {
+    p_shift: active,
+    p_sent_at: Date.now(),
+    p_pings: [[now - MINUTE, lat, lng, 9, 0, 80]],
+  });
 
   await addTask(`Hubungi ${name.toUpperCase()} di 0${phone}`);
-  // MORE
   await worker.call('request_deletion', ours);
 
-  return { files, personal: [name, worker.email, phone, String(lat), String(lng), worker.userId, ...files] };
+  return {
+    files,
+    personal: [name, worker.email, phone, String(lat), String(lng), worker.userId, ...files],
+  };
 }
 
 async function expectGone({ files, personal }) {
   expect(await tracesOf(personal)).toEqual([]);
-  expect(await sql(`select name from storage.objects where name like $1 || '/%'`, company.id)).toEqual([]);
-  for (const path of files) expect((await service.storage.from('files').download(path)).data).toBeNull();
+  expect(
+    await sql(`select name from storage.objects where name like $1 || '/%'`, company.id),
+  ).toEqual([]);
+  for (const path of files)
+    expect((await service.storage.from('files').download(path)).data).toBeNull();
 }
 
 test('a deleted member is found nowhere in the database or storage, while hours and amounts stay', async () => {
   const used = await useEverything();
   const before = (await tracesOf(used.personal)).join();
   for (const value of used.personal) expect(before).toContain(value);
-  const hours = async () => (await shiftsOf(worker)).slice(0, 2).map((shift) => [shift.clock_in_at, shift.clock_out_at]);
+  const hours = async () =>
+    (await shiftsOf(worker)).slice(0, 2).map((shift) => [shift.clock_in_at, shift.clock_out_at]);
   const worked = await hours();
 
   await erase();
 
   await expectGone(used);
   expect(await hours()).toEqual(worked);
-  expect(await sql('select name, daily_wage from wages join members m on m.id = member_id where m.id = $1', worker.id)).toEqual([
-    { name: 'Former\u00a0member', daily_wage: '150000' },
-  ]);
-  await expect(admin.call('reactivate_member', { p_company: company.id, p_member: worker.id })).rejects.toThrow('no_such_member');
+  expect(
+    await sql(
+      'select name, daily_wage from wages join members m on m.id = member_id where m.id = $1',
+      worker.id,
+    ),
+  ).toEqual([{ name: 'Former\u00a0member', daily_wage: '150000' }]);
+  await expect(
+    admin.call('reactivate_member', { p_company: company.id, p_member: worker.id }),
+  ).rejects.toThrow('no_such_member');
 });
 
-test.each(['database', 'files', 'login'])('a deletion that stopped after the %s is listed, and a retry completes it', async (step) => {
-  const used = await useEverything();
-  const listed = async () => (await admin.call('member_list', { p_company: company.id })).find(({ id }) => id === worker.id);
-  await service.rpc('erase_member', { p_actor: admin.userId, p_company: company.id, p_member: worker.id }).throwOnError();
-  if (step !== 'database') await service.storage.from('files').remove(used.files);
-  if (step === 'login') await service.auth.admin.deleteUser(worker.userId);
-  expect((await listed()).status).toBe('deleting');
+test.each(['database', 'files', 'login'])(
+  'a deletion that stopped after the %s is listed, and a retry completes it',
+  async (step) => {
+    const used = await useEverything();
+    const listed = async () =>
+      (await admin.call('member_list', { p_company: company.id })).find(
+        ({ id }) => id === worker.id,
+      );
+    await service
+      .rpc('erase_member', { p_actor: admin.userId, p_company: company.id, p_member: worker.id })
+      .throwOnError();
+    if (step !== 'database') await service.storage.from('files').remove(used.files);
+    if (step === 'login') await service.auth.admin.deleteUser(worker.userId);
+    expect((await listed()).status).toBe('deleting');
 
-  await erase();
-  await erase();
+    await erase();
+    await erase();
 
-  await expectGone(used);
-  expect(await listed()).toBeUndefined();
-});
+    await expectGone(used);
+    expect(await listed()).toBeUndefined();
+  },
+);
 
 test('the login stays until its last company deletes it', async () => {
   const other = await newCompany();
   const elsewhere = await addMember(other.id, worker.name, 'worker', worker);
   await erase();
-  expect((await worker.call('sync_state')).memberships).toMatchObject([{ id: elsewhere.id, name: worker.name }]);
+  expect((await worker.call('sync_state')).memberships).toMatchObject([
+    { id: elsewhere.id, name: worker.name },
+  ]);
   await erase(elsewhere, other.admin);
   expect(await tracesOf([worker.email])).toEqual([]);
 });
@@ -116,7 +160,11 @@ test.each([
   ["M. Ma'ruf (Aruf)", "Temui m. ma'ruf (aruf), 0812-3456-7890", 'Temui …, …'],
   ['Ratna', 'Lapor ke Ratna Sari', 'Lapor ke Ratna Sari'],
 ])('deleting %s turns "%s" into "%s"', async (name, written, left) => {
-  await worker.call('update_profile', { p_company: company.id, p_name: name, p_phone: '+6281234567890' });
+  await worker.call('update_profile', {
+    p_company: company.id,
+    p_name: name,
+    p_phone: '+6281234567890',
+  });
   await addTask(written);
   await erase();
   expect(await taskTitles()).toEqual([left]);

@@ -15,5 +15,7 @@ export const tracesOf = (texts) =>
         `select '${name}: ' || needle as trace from ${name} whole_row, unnest($1::text[]) needle
          where strpos(lower(whole_row::text), lower(needle)) > 0`,
     );
-    return (await db.query(searches.join(' union '), [texts])).rows.map(({ trace }) => trace).sort();
+    return (await db.query(searches.join(' union '), [texts])).rows
+      .map(({ trace }) => trace)
+      .sort();
   });

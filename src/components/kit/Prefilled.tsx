@@ -14,7 +14,8 @@ export function Prefilled<T>({ title, query, children }: Props<T>) {
   const [isFresh, setFresh] = useState(false);
   if (query.isFetchedAfterMount && !isFresh) setFresh(true);
 
-  if (isFresh && query.data !== undefined && !(query.error instanceof Refusal)) return children(query.data);
+  if (isFresh && query.data !== undefined && !(query.error instanceof Refusal))
+    return children(query.data);
   return (
     <Screen title={title} width="form">
       <Loaded query={query}>{() => <Spinner />}</Loaded>

@@ -14,6 +14,15 @@ export const accountRoutes = {
   },
   profile: { path: 'settings/profile', title: 'account.profile', screen: ProfileScreen },
   password: { path: 'settings/password', title: 'account.password', screen: PasswordScreen },
-company: { path: 'settings/company', title: 'account.companySettings', screen: CompanyScreen, needs: ['admin'] },
-  deleteAccount: { path: 'settings/delete', title: 'account.deletion.title', screen: DeleteAccountScreen },
+  company: {
+    path: 'settings/company',
+    title: 'account.companySettings',
+    screen: CompanyScreen,
+    needs: ['admin'],
+  },
+  deleteAccount: {
+    path: 'settings/delete',
+    title: 'account.deletion.title',
+    screen: DeleteAccountScreen,
+  },
 } satisfies RouteTable;

@@ -8,7 +8,9 @@ const USUAL_MINUTES = ['60', '30', '0'] as const;
 export function BreakSheet({ onClose }: { onClose: () => void }) {
   const t = useT();
   const chooseBreak = useChooseBreak();
-  const form = useForm(breakForm, { minutes: '' }, ({ minutes }) => chooseBreak(minutes).then(onClose));
+  const form = useForm(breakForm, { minutes: '' }, ({ minutes }) =>
+    chooseBreak(minutes).then(onClose),
+  );
 
   return (
     <Sheet title={t('account.steps.break.title')} onClose={onClose}>

@@ -1,4 +1,12 @@
-import { Card, ChoiceField, Columns, FormScreen, MoneyField, TextField, useForm } from '@/components/kit';
+import {
+  Card,
+  ChoiceField,
+  Columns,
+  FormScreen,
+  MoneyField,
+  TextField,
+  useForm,
+} from '@/components/kit';
 import { Prefilled } from '@/components/kit/Prefilled';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { type CompanySettings, useCompanySettings, useUpdateCompany } from '@/hooks/account';
@@ -28,12 +36,34 @@ function CompanyForm({ company }: { company: CompanySettings }) {
         side={
           <>
             <Card>
-              <WeekdaysField form={form} name="workingDays" label={t('account.workingDays')} hint={t('account.workingDaysHint')} />
-              <TextField form={form} name="unpaidBreakMinutes" kind="digits" label={t('account.break.minutes')} hint={t('account.break.example')} />
+              <WeekdaysField
+                form={form}
+                name="workingDays"
+                label={t('account.workingDays')}
+                hint={t('account.workingDaysHint')}
+              />
+              <TextField
+                form={form}
+                name="unpaidBreakMinutes"
+                kind="digits"
+                label={t('account.break.minutes')}
+                hint={t('account.break.example')}
+              />
             </Card>
             <Card>
-              <MoneyField form={form} name="approvalThreshold" label={t('account.threshold')} hint={t('account.thresholdHint')} />
-              <TextField form={form} name="pingRetentionDays" kind="digits" label={t('account.retention')} hint={t('account.retentionHint')} />
+              <MoneyField
+                form={form}
+                name="approvalThreshold"
+                label={t('account.threshold')}
+                hint={t('account.thresholdHint')}
+              />
+              <TextField
+                form={form}
+                name="pingRetentionDays"
+                kind="digits"
+                label={t('account.retention')}
+                hint={t('account.retentionHint')}
+              />
             </Card>
           </>
         }
@@ -41,7 +71,13 @@ function CompanyForm({ company }: { company: CompanySettings }) {
         <Card>
           <TextField form={form} name="name" kind="name" label={t('account.companyName')} />
           <TextField form={form} name="npwp" kind="digits" label={t('account.npwp')} />
-          <ChoiceField form={form} name="timezone" label={t('account.timezone')} hint={t('account.timezoneHint')} choices={timezoneChoices(t)} />
+          <ChoiceField
+            form={form}
+            name="timezone"
+            label={t('account.timezone')}
+            hint={t('account.timezoneHint')}
+            choices={timezoneChoices(t)}
+          />
         </Card>
       </Columns>
     </FormScreen>

@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet, IconDisc, List, Loaded, Notice, Row, Screen } from '@/components/kit';
+import {
+  Button,
+  ConfirmSheet,
+  IconDisc,
+  List,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+} from '@/components/kit';
 import { useMember } from '@/context/MemberProvider';
 import { useDeletionRequest } from '@/hooks/account';
 import { useT } from '@/locales';
@@ -29,18 +38,33 @@ export function DeleteAccountScreen() {
         requestedAt ? (
           <Button look="outline" label={t('account.deletion.withdraw')} onPress={withdraw} />
         ) : (
-          query.data && <Button look="danger" label={t('account.deletion.ask')} onPress={() => setAsking(true)} />
+          query.data && (
+            <Button
+              look="danger"
+              label={t('account.deletion.ask')}
+              onPress={() => setAsking(true)}
+            />
+          )
         )
       }
     >
       {requestedAt && (
-        <Notice tone="warning" title={t('account.deletion.sent')} text={t('account.deletion.sentHelp', { time: format.dateTime(requestedAt) })} />
+        <Notice
+          tone="warning"
+          title={t('account.deletion.sent')}
+          text={t('account.deletion.sentHelp', { time: format.dateTime(requestedAt) })}
+        />
       )}
       <Loaded query={query}>
         {() => (
           <List>
             {POINTS.map(([point, icon]) => (
-              <Row key={point} leading={<IconDisc name={icon} tone="neutral" />} title={t(`account.deletion.${point}`)} detail={t(`account.deletion.${point}Help`)} />
+              <Row
+                key={point}
+                leading={<IconDisc name={icon} tone="neutral" />}
+                title={t(`account.deletion.${point}`)}
+                detail={t(`account.deletion.${point}Help`)}
+              />
             ))}
           </List>
         )}

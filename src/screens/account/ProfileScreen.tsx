@@ -8,7 +8,11 @@ import { profileForm } from '@domain/account';
 export function ProfileScreen() {
   const t = useT();
   const { name, phone, company } = useMember();
-  const form = useForm(profileForm, { name, phone: phone ?? '' }, useSaveAndLeave(useUpdateProfile()));
+  const form = useForm(
+    profileForm,
+    { name, phone: phone ?? '' },
+    useSaveAndLeave(useUpdateProfile()),
+  );
 
   return (
     <FormScreen title={t('account.profile')} subtitle={company.name} form={form}>

@@ -75,9 +75,16 @@ export function SettingsScreen() {
           onPress={() => setSheet('company')}
         />
         {isAdmin && (
-          <Row icon="options-outline" title={t('account.companySettings')} detail={t('account.companySettingsHelp')} onPress={() => open('company')} />
+          <Row
+            icon="options-outline"
+            title={t('account.companySettings')}
+            detail={t('account.companySettingsHelp')}
+            onPress={() => open('company')}
+          />
         )}
-        {setsWages && <Row icon="cash-outline" title={t('members.wages.title')} onPress={() => open('wages')} />}
+        {setsWages && (
+          <Row icon="cash-outline" title={t('members.wages.title')} onPress={() => open('wages')} />
+        )}
       </List>
       <List>
         <Row
@@ -95,7 +102,11 @@ export function SettingsScreen() {
             onPress={() => openSystemSettings()}
           />
         )}
-      <Row icon="trash-outline" title={t('account.deletion.title')} onPress={() => open('deleteAccount')} />
+        <Row
+          icon="trash-outline"
+          title={t('account.deletion.title')}
+          onPress={() => open('deleteAccount')}
+        />
       </List>
       <PhoneList />
       <Button

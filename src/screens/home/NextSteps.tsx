@@ -14,7 +14,6 @@ export function NextSteps() {
 
   const steps = [
     { name: 'break', icon: 'cafe-outline', start: () => setChoosingBreak(true) },
-    { name: 'project', icon: 'business-outline', start: () => open('newProject') },
     { name: 'crew', icon: 'person-add-outline', start: () => open('invite') },
     { name: 'wages', icon: 'cash-outline', start: () => open('wages') },
   ] as const;
@@ -25,7 +24,13 @@ export function NextSteps() {
     <>
       <List title={t('app.nextSteps')}>
         {left.map(({ name, icon, start }) => (
-          <Row key={name} leading={<IconDisc name={icon} />} title={t(`account.steps.${name}.title`)} detail={t(`account.steps.${name}.help`)} onPress={start} />
+          <Row
+            key={name}
+            leading={<IconDisc name={icon} />}
+            title={t(`account.steps.${name}.title`)}
+            detail={t(`account.steps.${name}.help`)}
+            onPress={start}
+          />
         ))}
       </List>
       {isChoosingBreak && <BreakSheet onClose={() => setChoosingBreak(false)} />}

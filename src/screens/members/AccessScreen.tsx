@@ -18,9 +18,14 @@ function AccessForm({ member }: { member: MemberPage }) {
     useSaveAndLeave(useMemberActions(member.id).setAccess),
   );
   const [role, held] = useWatch({ control: form.control, name: ['role', 'permissions'] });
-  const hold = (permissions: string[]) => form.fields.setValue('permissions', permissions, { shouldDirty: true });
+  const hold = (permissions: string[]) =>
+    form.fields.setValue('permissions', permissions, { shouldDirty: true });
   const toggle = (permission: Permission) =>
-    hold(held.includes(permission) ? held.filter((each) => each !== permission) : [...held, permission]);
+    hold(
+      held.includes(permission)
+        ? held.filter((each) => each !== permission)
+        : [...held, permission],
+    );
 
   function chooseRole(chosen: Role) {
     if (chosen === role) return;
@@ -48,7 +53,13 @@ function AccessForm({ member }: { member: MemberPage }) {
       <Columns side={groups.slice(GROUPS_BESIDE_ROLE)}>
         <List title={t('members.role')}>
           {roleChoices(t).map(({ value, label, detail }) => (
-            <Row key={value} title={label} detail={detail} chosen={value === role} onPress={() => chooseRole(value)} />
+            <Row
+              key={value}
+              title={label}
+              detail={detail}
+              chosen={value === role}
+              onPress={() => chooseRole(value)}
+            />
           ))}
         </List>
         <Notice text={t(role === 'worker' ? 'members.workerAccessHelp' : 'members.accessHelp')} />

@@ -11,10 +11,21 @@ function LoginForm({ member }: { member: MemberPage }) {
   const save = useSaveAndLeave(attachLogin);
   const form = useForm(emailForm, { email: member.email ?? '' }, ({ email }) => save(email));
   return (
-    <FormScreen title={t('members.login')} subtitle={member.name} form={form} submitLabel={t('members.giveAccess')}>
+    <FormScreen
+      title={t('members.login')}
+      subtitle={member.name}
+      form={form}
+      submitLabel={t('members.giveAccess')}
+    >
       <Card>
         <Text>{t('members.attachHelp')}</Text>
-        <TextField form={form} name="email" kind="email" label={t('account.email')} hint={t('members.attachHint')} />
+        <TextField
+          form={form}
+          name="email"
+          kind="email"
+          label={t('account.email')}
+          hint={t('members.attachHint')}
+        />
       </Card>
     </FormScreen>
   );

@@ -7,12 +7,22 @@ import { profileForm } from '@domain/account';
 
 function MemberForm({ member: { id, name, phone } }: { member: MemberPage }) {
   const t = useT();
-  const form = useForm(profileForm, { name, phone: phone ?? '' }, useSaveAndLeave(useMemberActions(id).update));
+  const form = useForm(
+    profileForm,
+    { name, phone: phone ?? '' },
+    useSaveAndLeave(useMemberActions(id).update),
+  );
   return (
     <FormScreen title={t('members.edit')} form={form}>
       <Card>
         <TextField form={form} name="name" kind="name" label={t('members.name')} />
-        <TextField form={form} name="phone" kind="phone" label={t('account.phone')} hint={t('account.phoneHint')} />
+        <TextField
+          form={form}
+          name="phone"
+          kind="phone"
+          label={t('account.phone')}
+          hint={t('account.phoneHint')}
+        />
       </Card>
     </FormScreen>
   );

@@ -1,6 +1,17 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, Card, ChoiceField, FormScreen, List, Notice, Row, Screen, TextField, useForm } from '@/components/kit';
+import {
+  Button,
+  Card,
+  ChoiceField,
+  FormScreen,
+  List,
+  Notice,
+  Row,
+  Screen,
+  TextField,
+  useForm,
+} from '@/components/kit';
 import { useMay } from '@/context/MemberProvider';
 import { useInviteMember } from '@/hooks/members';
 import { useGoBack, useOpen } from '@/hooks/navigation';
@@ -22,7 +33,11 @@ function NewcomerForm({ onAdded }: { onAdded: (newcomer: Newcomer) => void }) {
   const hasLogin = useWatch({ control: form.control, name: 'login' }) === 'email';
 
   return (
-    <FormScreen title={t('members.invite')} form={form} submitLabel={t(hasLogin ? 'members.giveAccess' : 'members.addWorker')}>
+    <FormScreen
+      title={t('members.invite')}
+      form={form}
+      submitLabel={t(hasLogin ? 'members.giveAccess' : 'members.addWorker')}
+    >
       <Card>
         <TextField form={form} name="name" kind="name" label={t('members.name')} />
         <TextField form={form} name="phone" kind="phone" label={t('account.phone')} />
@@ -59,7 +74,13 @@ export function InviteScreen() {
 
   const { memberId, name, email, phone } = newcomer;
   return (
-    <Screen title={t('members.invite')} width="form" footer={<Button look={email ? 'outline' : 'primary'} label={t('common.done')} onPress={goBack} />}>
+    <Screen
+      title={t('members.invite')}
+      width="form"
+      footer={
+        <Button look={email ? 'outline' : 'primary'} label={t('common.done')} onPress={goBack} />
+      }
+    >
       <Notice
         tone="good"
         title={t(email ? 'members.invited' : 'members.added', { name })}
@@ -67,8 +88,18 @@ export function InviteScreen() {
       />
       {email && <InvitationCard name={name} email={email} phone={phone} />}
       <List>
-        {setsWages && <Row icon="cash-outline" title={t('members.wages.set')} onPress={() => open('wage', { memberId })} />}
-        <Row icon="person-add-outline" title={t('members.inviteAnother')} onPress={() => setNewcomer(undefined)} />
+        {setsWages && (
+          <Row
+            icon="cash-outline"
+            title={t('members.wages.set')}
+            onPress={() => open('wage', { memberId })}
+          />
+        )}
+        <Row
+          icon="person-add-outline"
+          title={t('members.inviteAnother')}
+          onPress={() => setNewcomer(undefined)}
+        />
       </List>
     </Screen>
   );

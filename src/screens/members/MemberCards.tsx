@@ -17,14 +17,19 @@ export function PersonCard({ member: { id, name, role, status, email, phone, add
   const t = useT();
   const open = useOpen();
   const format = useFormat();
-  const attachLogin = status === 'noLogin' || status === 'invited' ? () => open('attachLogin', { memberId: id }) : undefined;
+  const attachLogin =
+    status === 'noLogin' || status === 'invited'
+      ? () => open('attachLogin', { memberId: id })
+      : undefined;
 
   return (
     <Card feature>
       <Inline gap={2}>
         <Avatar solid name={name} size={64} />
         <Fill gap={0.5}>
-          <Text kind="heading" role="heading" aria-level={2}>{name}</Text>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {name}
+          </Text>
           <Inline gap={1} style={{ flexWrap: 'wrap' }}>
             <Text>{t(`members.roles.${role}`)}</Text>
             <StatusBadge status={status} />
@@ -33,12 +38,35 @@ export function PersonCard({ member: { id, name, role, status, email, phone, add
       </Inline>
       <View>
         <Divider />
-        {email && <Row icon="mail-outline" title={t('account.email')} detail={email} onPress={attachLogin} />}
-        {!email && attachLogin && (
-          <Row icon="key-outline" title={t('members.giveLogin')} detail={t('members.giveLoginHelp')} onPress={attachLogin} />
+        {email && (
+          <Row
+            icon="mail-outline"
+            title={t('account.email')}
+            detail={email}
+            onPress={attachLogin}
+          />
         )}
-        {phone && <Row icon="call-outline" title={t('members.call')} detail={phone} onPress={() => Linking.openURL(`tel:${phone}`)} />}
-        <Row icon="calendar-outline" title={t('members.addedOn')} detail={format.date(dayOf(addedAt, format.zone))} />
+        {!email && attachLogin && (
+          <Row
+            icon="key-outline"
+            title={t('members.giveLogin')}
+            detail={t('members.giveLoginHelp')}
+            onPress={attachLogin}
+          />
+        )}
+        {phone && (
+          <Row
+            icon="call-outline"
+            title={t('members.call')}
+            detail={phone}
+            onPress={() => Linking.openURL(`tel:${phone}`)}
+          />
+        )}
+        <Row
+          icon="calendar-outline"
+          title={t('members.addedOn')}
+          detail={format.date(dayOf(addedAt, format.zone))}
+        />
       </View>
     </Card>
   );
@@ -53,7 +81,11 @@ export function WageCard({ member: { id, wage } }: Props) {
       <Row
         icon="cash-outline"
         title={wage ? dailyText(t, wage) : t('members.wages.set')}
-        detail={wage ? `${overtimeText(t, wage)}\n${t('members.wages.since', { date: format.date(wage.from) })}` : t('members.wages.needed')}
+        detail={
+          wage
+            ? `${overtimeText(t, wage)}\n${t('members.wages.since', { date: format.date(wage.from) })}`
+            : t('members.wages.needed')
+        }
         onPress={() => open('wage', { memberId: id })}
       />
     </List>
@@ -78,7 +110,13 @@ export function AccessCard({ member }: Props) {
           }
         />
       ))}
-      {!isMe && <Row icon="options-outline" title={t('members.changeAccess')} onPress={() => open('memberAccess', { memberId: member.id })} />}
+      {!isMe && (
+        <Row
+          icon="options-outline"
+          title={t('members.changeAccess')}
+          onPress={() => open('memberAccess', { memberId: member.id })}
+        />
+      )}
     </List>
   );
 }

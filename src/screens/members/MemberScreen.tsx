@@ -28,12 +28,18 @@ function Overview({ member }: { member: MemberPage }) {
         side={
           <>
             <AccessCard member={member} />
-            {isMe ? <Notice text={t('members.refusals.own_access')} /> : <MembershipActions member={member} />}
+            {isMe ? (
+              <Notice text={t('members.refusals.own_access')} />
+            ) : (
+              <MembershipActions member={member} />
+            )}
           </>
         }
       >
         <PersonCard member={member} />
-        {status === 'invited' && email && <InvitationCard name={name} email={email} phone={phone} />}
+        {status === 'invited' && email && (
+          <InvitationCard name={name} email={email} phone={phone} />
+        )}
         {seesWage && <WageCard member={member} />}
       </Columns>
     </>
@@ -51,12 +57,21 @@ export function MemberScreen({ memberId }: { memberId: string }) {
       title={t('members.member')}
       width="columns"
       query={query}
-      actions={query.data && !isDeleting && (
-        <IconButton icon="pencil-outline" label={t('members.edit')} onPress={() => open('editMember', { memberId })} />
-      )}
+      actions={
+        query.data &&
+        !isDeleting && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('members.edit')}
+            onPress={() => open('editMember', { memberId })}
+          />
+        )
+      }
     >
       <Loaded query={query}>
-        {(member) => (isDeleting ? <UnfinishedDeletion memberId={memberId} /> : <Overview member={member} />)}
+        {(member) =>
+          isDeleting ? <UnfinishedDeletion memberId={memberId} /> : <Overview member={member} />
+        }
       </Loaded>
     </Screen>
   );

@@ -1,5 +1,16 @@
 import { useState } from 'react';
-import { Avatar, Button, Chip, Chips, IconButton, ListScreen, matchesSearch, Notice, Row, SearchField } from '@/components/kit';
+import {
+  Avatar,
+  Button,
+  Chip,
+  Chips,
+  IconButton,
+  ListScreen,
+  matchesSearch,
+  Notice,
+  Row,
+  SearchField,
+} from '@/components/kit';
 import { useMay, useMember } from '@/context/MemberProvider';
 import { type ListedMember, useMembers } from '@/hooks/members';
 import { useOpen } from '@/hooks/navigation';
@@ -9,7 +20,10 @@ import { StatusBadge } from './StatusBadge';
 const FILTERS = ['all', 'worker', 'manager', 'admin', 'invited', 'noLogin', 'inactive'] as const;
 type Filter = (typeof FILTERS)[number];
 
-const passes = (filter: Filter) => ({ role, status }: ListedMember) => ['all', role, status].includes(filter);
+const passes =
+  (filter: Filter) =>
+  ({ role, status }: ListedMember) =>
+    ['all', role, status].includes(filter);
 
 function labelOf(filter: Filter) {
   if (filter === 'all') return 'common.all';
@@ -27,36 +41,62 @@ export function MembersScreen() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const members = query.data ?? [];
-  const toDelete = members.filter(({ status, deletionRequestedAt }) => status === 'deleting' || deletionRequestedAt !== null);
+  const toDelete = members.filter(
+    ({ status, deletionRequestedAt }) => status === 'deleting' || deletionRequestedAt !== null,
+  );
 
   return (
     <ListScreen
       title={t('members.title')}
       subtitle={company.name}
       query={query}
-      actions={setsWages && <IconButton icon="cash-outline" label={t('members.wages.title')} onPress={() => open('wages')} />}
+      actions={
+        setsWages && (
+          <IconButton
+            icon="cash-outline"
+            label={t('members.wages.title')}
+            onPress={() => open('wages')}
+          />
+        )
+      }
       toolbar={
         <>
           <SearchField label={t('members.search')} value={search} onChange={setSearch} />
           <Chips>
             {FILTERS.map((each) => {
               const count = members.filter(passes(each)).length;
-              return (count > 0 || each === filter) && (
-                <Chip key={each} label={`${t(labelOf(each))} ${count}`} chosen={each === filter} onPress={() => setFilter(each)} />
+              return (
+                (count > 0 || each === filter) && (
+                  <Chip
+                    key={each}
+                    label={`${t(labelOf(each))} ${count}`}
+                    chosen={each === filter}
+                    onPress={() => setFilter(each)}
+                  />
+                )
               );
             })}
           </Chips>
         </>
       }
-      header={toDelete.length > 0 && toDelete.map(({ id, name, status }) => (
-        <Notice
-          key={id}
-          tone="warning"
-          text={status === 'deleting' ? t('members.deletion.unfinished') : t('members.deletion.requested', { name })}
-          onPress={() => open('member', { memberId: id })}
-        />
-      ))}
-      items={members.filter(passes(filter)).filter(({ name, email }) => matchesSearch(search, name, email))}
+      header={
+        toDelete.length > 0 &&
+        toDelete.map(({ id, name, status }) => (
+          <Notice
+            key={id}
+            tone="warning"
+            text={
+              status === 'deleting'
+                ? t('members.deletion.unfinished')
+                : t('members.deletion.requested', { name })
+            }
+            onPress={() => open('member', { memberId: id })}
+          />
+        ))
+      }
+      items={members
+        .filter(passes(filter))
+        .filter(({ name, email }) => matchesSearch(search, name, email))}
       row={({ id, name, role, status }) => (
         <Row
           leading={<Avatar name={name} />}
@@ -67,7 +107,13 @@ export function MembersScreen() {
         />
       )}
       empty={{ icon: 'search-outline', title: t('common.noMatch'), text: t('common.noMatchHelp') }}
-      footer={<Button icon="person-add-outline" label={t('members.invite')} onPress={() => open('invite')} />}
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('members.invite')}
+          onPress={() => open('invite')}
+        />
+      }
     />
   );
 }

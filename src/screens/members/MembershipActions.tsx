@@ -30,7 +30,11 @@ export function UnfinishedDeletion({ memberId }: { memberId: string }) {
   );
 }
 
-export function MembershipActions({ member: { id, name, status, isOnShift } }: { member: MemberPage }) {
+export function MembershipActions({
+  member: { id, name, status, isOnShift },
+}: {
+  member: MemberPage;
+}) {
   const t = useT();
   const { deactivate, reactivate } = useMemberActions(id);
   const actions = {
@@ -43,21 +47,27 @@ export function MembershipActions({ member: { id, name, status, isOnShift } }: {
   return (
     <>
       <List>
-        {([status === 'inactive' ? 'reactivation' : 'deactivation', 'deletion'] as const).map((action) => (
-          <Row
-            key={action}
-            leading={<IconDisc name={actions[action].icon} tone={actions[action].tone} />}
-            title={t(`members.${action}.action`)}
-            detail={t(`members.${action}.hint`)}
-            onPress={() => setAsking(action)}
-          />
-        ))}
+        {([status === 'inactive' ? 'reactivation' : 'deactivation', 'deletion'] as const).map(
+          (action) => (
+            <Row
+              key={action}
+              leading={<IconDisc name={actions[action].icon} tone={actions[action].tone} />}
+              title={t(`members.${action}.action`)}
+              detail={t(`members.${action}.hint`)}
+              onPress={() => setAsking(action)}
+            />
+          ),
+        )}
       </List>
       {asking && (
         <ConfirmSheet
           title={t(`members.${asking}.title`, { name })}
           text={t(`members.${asking}.help`)}
-          action={{ look: actions[asking].look, label: t(`members.${asking}.confirm`), onPress: () => actions[asking].run() }}
+          action={{
+            look: actions[asking].look,
+            label: t(`members.${asking}.confirm`),
+            onPress: () => actions[asking].run(),
+          }}
           onClose={() => setAsking(undefined)}
         >
           {asking === 'deletion' && <Notice tone="warning" text={t('members.deletion.warning')} />}

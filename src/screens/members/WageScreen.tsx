@@ -1,5 +1,15 @@
 import { useState } from 'react';
-import { Card, ConfirmSheet, DateField, FormScreen, IconButton, List, MoneyField, Row, useForm } from '@/components/kit';
+import {
+  Card,
+  ConfirmSheet,
+  DateField,
+  FormScreen,
+  IconButton,
+  List,
+  MoneyField,
+  Row,
+  useForm,
+} from '@/components/kit';
 import { Prefilled } from '@/components/kit/Prefilled';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { useMemberActions, useWageHistory, type WageHistory } from '@/hooks/members';
@@ -25,7 +35,14 @@ function History({ memberId, wages }: { memberId: string; wages: Wage[] }) {
             key={wage.from}
             title={dailyText(t, wage)}
             detail={`${overtimeText(t, wage)}\n${t('members.wages.since', dated(wage))}`}
-            trailing={<IconButton look="plain" icon="trash-outline" label={t('members.wages.remove', dated(wage))} onPress={() => setRemoving(wage)} />}
+            trailing={
+              <IconButton
+                look="plain"
+                icon="trash-outline"
+                label={t('members.wages.remove', dated(wage))}
+                onPress={() => setRemoving(wage)}
+              />
+            }
           />
         ))}
       </List>
@@ -60,8 +77,18 @@ function WageForm({ memberId, name, firstDay, wages }: WageHistory & { memberId:
     <FormScreen title={t('members.wages.one')} subtitle={name} form={form}>
       <Card>
         <MoneyField form={form} name="daily" label={t('members.wages.daily')} />
-        <MoneyField form={form} name="overtimeHourly" label={t('members.wages.overtime')} hint={t('members.wages.overtimeHint')} />
-        <DateField form={form} name="from" label={t('members.wages.from')} hint={t('members.wages.fromHint')} />
+        <MoneyField
+          form={form}
+          name="overtimeHourly"
+          label={t('members.wages.overtime')}
+          hint={t('members.wages.overtimeHint')}
+        />
+        <DateField
+          form={form}
+          name="from"
+          label={t('members.wages.from')}
+          hint={t('members.wages.fromHint')}
+        />
       </Card>
       {wages.length > 0 && <History memberId={memberId} wages={wages} />}
     </FormScreen>

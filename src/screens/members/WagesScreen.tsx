@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { Avatar, Badge, Chip, Chips, ListScreen, matchesSearch, Row, SearchField } from '@/components/kit';
+import {
+  Avatar,
+  Badge,
+  Chip,
+  Chips,
+  ListScreen,
+  matchesSearch,
+  Row,
+  SearchField,
+} from '@/components/kit';
 import { useWages } from '@/hooks/members';
 import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
@@ -22,8 +31,16 @@ export function WagesScreen() {
         <>
           <SearchField label={t('members.wages.search')} value={search} onChange={setSearch} />
           <Chips>
-            <Chip label={`${t('common.all')} ${everyone.length}`} chosen={!onlyUnset} onPress={() => setOnlyUnset(false)} />
-            <Chip label={`${t('members.wages.unset')} ${unset.length}`} chosen={onlyUnset} onPress={() => setOnlyUnset(true)} />
+            <Chip
+              label={`${t('common.all')} ${everyone.length}`}
+              chosen={!onlyUnset}
+              onPress={() => setOnlyUnset(false)}
+            />
+            <Chip
+              label={`${t('members.wages.unset')} ${unset.length}`}
+              chosen={onlyUnset}
+              onPress={() => setOnlyUnset(true)}
+            />
           </Chips>
         </>
       }

@@ -8,7 +8,9 @@ const FILES_A_CALL = 500;
 
 async function removeFiles(paths: string[]) {
   for (let start = 0; start < paths.length; start += FILES_A_CALL) {
-    const { error } = await service.storage.from('files').remove(paths.slice(start, start + FILES_A_CALL));
+    const { error } = await service.storage
+      .from('files')
+      .remove(paths.slice(start, start + FILES_A_CALL));
     if (error) throw error;
   }
 }

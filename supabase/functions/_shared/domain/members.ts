@@ -15,7 +15,12 @@ export const invitationForm = z.discriminatedUnion('login', [
   }),
 ]);
 
-export const invitation = person.extend({ id: z.guid(), companyId: z.guid(), email: email.optional(), role });
+export const invitation = person.extend({
+  id: z.guid(),
+  companyId: z.guid(),
+  email: email.optional(),
+  role,
+});
 
 export const memberTarget = z.object({ companyId: z.guid(), memberId: z.guid() });
 export const loginAttachment = memberTarget.extend({ email });
@@ -23,7 +28,11 @@ export const loginAttachment = memberTarget.extend({ email });
 // Plain text, so that an older app keeps the permissions that it does not know.
 export const accessForm = z.object({ role, permissions: z.array(z.string()) });
 
-export const wageForm = z.object({ from: day, daily: rupiahField, overtimeHourly: rupiahOrZeroField });
+export const wageForm = z.object({
+  from: day,
+  daily: rupiahField,
+  overtimeHourly: rupiahOrZeroField,
+});
 
 export type InvitationForm = z.output<typeof invitationForm>;
 export type Invitation = z.output<typeof invitation>;
