@@ -5,14 +5,25 @@ create table private.erasures (
   files text[] not null
 );
 
+-- Those that they uploaded, and those that others put on their leave, such as a doctor's letter.
+create function private.personal_attachments(member uuid) returns setof public.attachments
+language sql stable set search_path = '' as $$
+  select * from public.attachments where created_by = member
+  union
+  select * from public.attachments
+  where parent_type = 'leave' and parent_id in (select id from public.leave_requests where member_id = member)
+$$;
+
 create function private.files_of(member uuid) returns text[]
 language sql stable
 return array(
   select selfie_path from public.shifts where member_id = member and selfie_path is not null
+  union all
+  select url from private.personal_attachments(member)
 );
 
 -- A table that holds anything personal needs a line here. Hours and amounts stay.
-create function private.erase_records(member uuid) returns void
+create function private.erase_records(company uuid, member uuid) returns void
 language sql set search_path = '' as $$
   -- First, so that an upload under way ends before its pings are deleted.
   update public.shifts
@@ -23,7 +34,17 @@ language sql set search_path = '' as $$
   where shift_id = any (array(select id from public.shifts where member_id = member));
   update public.shift_claims set lat = null, lng = null where member_id = member;
   delete from public.tracking_consents where member_id = member;
+  -- A crew's shifts hold their foreman's position.
+  update public.shifts set clock_in_lat = null, clock_in_lng = null, clock_in_acc = null
+  where company_id = company and opened_by = member;
+  update public.shifts set clock_out_lat = null, clock_out_lng = null
+  where company_id = company and closed_by = member;
+  update public.shift_claims claim set lat = null, lng = null
+  from public.shifts s
+  where claim.company_id = company and s.id = claim.shift_id
+    and s.opened_by = member and s.clock_out_received_at is null;
 
+  delete from public.attachments where id in (select id from private.personal_attachments(member));
   delete from public.leave_requests where member_id = member and status <> 'approved';
   update public.leave_requests set note = null where member_id = member;
 
@@ -97,7 +118,7 @@ begin
 
     insert into private.erasures values (p_member, member.user_id, private.files_of(p_member));
     perform private.erase_mentions(member);
-    perform private.erase_records(p_member);
+    perform private.erase_records(p_company, p_member);
     -- The app knows this name by its no-break space, and shows it in the reader's language.
     update public.members
     set name = U&'Former\00A0member', user_id = null, permissions = '{}', deleted_at = now()

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { DEFAULT_PERMISSIONS } from '@domain/permissions';
 import { HOUR, MINUTE } from '@domain/time';
 import { clientFor } from '../../dev/supabase/access';
 import { addMember, local, newCompany, sql } from '../support/company';
+import { askLeave, decideLeave } from '../support/leave';
 import { clockIn, clockOut, consent, shiftsOf } from '../support/shifts';
 import { tracesOf } from '../support/traces';
 
@@ -73,6 +75,81 @@ async function useEverything() {
   });
 
   await addTask(`Hubungi ${name.toUpperCase()} di 0${phone}`);
+  await manager.call('edit_shift', {
+    p_id: randomUUID(),
+    p_shift: worked,
+    p_start: now - 10 * HOUR,
+    p_end: now - 110 * MINUTE,
+    p_reason: `Kata ${name}`,
+  });
+
+  await admin.call('set_access', {
+    ...ours,
+    p_member: worker.id,
+    p_role: 'manager',
+    p_permissions: DEFAULT_PERMISSIONS.admin,
+  });
+  const labourer = await addMember(company.id, 'Ujang', 'worker');
+  const crewShift = { ...ours, ...place, p_shift: randomUUID(), p_sent_at: Date.now() };
+  await worker.call('crew_clock_in', { ...crewShift, p_member: labourer.id, p_at: now - 3 * HOUR });
+  await worker.call('crew_clock_out', { ...crewShift, p_at: now - HOUR });
+  const lateCrewShift = { ...crewShift, p_shift: randomUUID() };
+  await worker.call('crew_clock_in', {
+    ...lateCrewShift,
+    p_member: labourer.id,
+    p_at: now - 30 * HOUR,
+  });
+  await worker.call('crew_clock_out', { ...lateCrewShift, p_at: now - 10 * HOUR });
+
+  const leave = await askLeave(worker, 3, 4, { p_note: `Surat dari ${worker.email}` });
+  await decideLeave(manager, leave);
+  await decideLeave(worker, await askLeave(labourer, 3), `Tanya ${name}`);
+  for (const [by, type, parent] of [
+    [worker, 'leave', leave],
+    [manager, 'leave', leave],
+    [worker, 'project', company.project.id],
+  ]) {
+    const id = randomUUID();
+    await by.call('add_attachment', {
+      ...ours,
+      p_id: id,
+      p_parent_type: type,
+      p_parent: parent,
+      p_name: `${name}.jpg`,
+      p_extension: 'jpg',
+      p_size: JPEG.length,
+    });
+    files.push(await upload(by, `${company.id}/${parent}/${id}.jpg`));
+  }
+
+  const product = randomUUID();
+  await worker.call('save_product', {
+    ...ours,
+    p_id: product,
+    p_name: 'Semen',
+    p_sku: 'S1',
+    p_unit: 'sak',
+    p_unit_cost: 60_000,
+    p_min_qty: '0',
+    p_first_warehouse: 'Gudang',
+  });
+  const [warehouse] = await sql('select id from warehouses where company_id = $1', company.id);
+  const movement = {
+    ...ours,
+    p_product: product,
+    p_warehouse: warehouse.id,
+    p_qty: '2',
+    p_note: `Oleh ${name}`,
+  };
+  await worker.call('move_stock', { ...movement, p_id: randomUUID(), p_type: 'in' });
+  await worker.call('record_usage', {
+    ...movement,
+    p_id: randomUUID(),
+    p_project: company.project.id,
+    p_at: now,
+    p_sent_at: Date.now(),
+  });
+
   await worker.call('request_deletion', ours);
 
   return {

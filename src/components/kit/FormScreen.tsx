@@ -4,6 +4,7 @@ import { useT } from '@/locales';
 import { SubmitButton, type Submitting } from './form';
 import { Screen, type ScreenProps } from './Screen';
 import { ConfirmSheet } from './Sheet';
+import { useUnloadWarning } from './unload';
 
 interface Props extends ScreenProps {
   form: Submitting & { unsaved: boolean; isSaving: () => boolean };
@@ -15,6 +16,7 @@ export function FormScreen({ form, submitLabel, footer, children, ...screen }: P
   const t = useT();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useUnloadWarning(form.unsaved);
   usePreventRemove(form.unsaved, ({ data }) =>
     form.isSaving() ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
