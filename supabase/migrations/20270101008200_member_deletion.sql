@@ -82,11 +82,12 @@ return (
 create function private.erase_mentions(member public.members) returns void
 language plpgsql set search_path = '' as $$
 declare
-  pattern text := private.mention_pattern(member);
   -- A name of one word is often an everyday word too, such as Untung, so its capital must match.
-  letter_case text := case when member.name like '% %' then '(?i)' else '' end;
+  pattern text := case when member.name like '% %' then '(?i)' else '' end || private.mention_pattern(member);
   prose record;
 begin
+  delete from public.notifications
+  where company_id = member.company_id and concat_ws(' ', title ->> 'en', body ->> 'en') ~ pattern;
   for prose in
     select c.oid::regclass as relation, a.attname
     from pg_class c
@@ -97,7 +98,7 @@ begin
     execute format(
       'update %s set %2$I = regexp_replace(%2$I, $1, ''…'', ''g'') where company_id = $2 and %2$I ~ $1',
       prose.relation, prose.attname
-    ) using letter_case || pattern, member.company_id;
+    ) using pattern, member.company_id;
   end loop;
 end $$;
 
