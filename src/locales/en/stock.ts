@@ -156,7 +156,7 @@ export const stock = {
   },
   invalid: {
     chooseProduct: 'Choose a product, or scan its code.',
-    sameWarehouse: 'Choose another warehouse than the one it leaves.',
+    sameWarehouse: 'Choose a different warehouse from the one it leaves.',
     skuTooLong: 'Use 40 characters at most.',
     unitTooLong: 'Use 20 characters at most.',
     barcodeTooLong: 'Use 200 characters at most.',

@@ -14,12 +14,12 @@ function MapView({ ref, onMapReady, children }) {
   return <View>{children}</View>;
 }
 
-function CameraView({ ref, onCameraReady }) {
+function CameraView({ ref, onCameraReady, ...props }) {
   useImperativeHandle(ref, () => ({
     takePictureAsync: async () => ({ uri: 'cache/shot.jpg', width: 3000, height: 4000 }),
   }));
   useEffect(() => void onCameraReady?.(), [onCameraReady]);
-  return <View />;
+  return <View {...props} />;
 }
 
 async function saveAsync() {
@@ -38,7 +38,10 @@ const modules = {
   },
   // The testing library would read an icon's glyph as part of its button's name.
   '@expo/vector-icons/Ionicons': () => null,
-  'expo-camera': { CameraView, useCameraPermissions: () => [{ granted: true }] },
+  'expo-camera': {
+    CameraView,
+    useCameraPermissions: () => [{ granted: hardware.permissions.camera !== 'denied' }],
+  },
   'expo-image-manipulator': {
     SaveFormat: {},
     ImageManipulator: {
@@ -111,7 +114,10 @@ export async function install(member, differences = {}) {
   Object.assign(hardware, newHardware(), { taskCallback: hardware.taskCallback }, differences);
   setNetwork('online');
   await reopen();
-  if (!member) return;
+  if (member) await signIn(member);
+}
+
+export async function signIn(member) {
   await type('E-mail', member.email);
   await type('Password', PASSWORD);
   await tap('Sign in');
