@@ -2,7 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import MapView, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
+import MapView, { Circle, type LatLng, Marker, Polyline, type Region } from 'react-native-maps';
 import { theme } from '@/theme';
 import type { Point } from '@domain/geo';
 import { Pin } from './Pin';
@@ -60,10 +60,13 @@ function SystemCanvas({
   pins,
   interactive,
   onViewport,
+  onPick,
 }: CanvasProps) {
   const map = useRef<MapView>(null);
   const region = regionOf(fitted(bounds, width, height, padding));
   const report = (shown: Region) => onViewport(viewportOf(boundsOf(shown), width));
+  const pick = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
   const [isReady, setReady] = useState(false);
   const refit = useEffectEvent(() => {
@@ -79,6 +82,9 @@ function SystemCanvas({
       initialRegion={region}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={report}
+      onPress={pick}
+      // Google's map reports a tap on a named place apart from other taps.
+      onPoiClick={pick}
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={false}

@@ -20,6 +20,7 @@ export function PlainCanvas({
   lines,
   pins,
   onViewport,
+  onPick,
 }: CanvasProps) {
   const viewport = useMemo(
     () => viewportOf(fitted(bounds, width, height, padding), width),
@@ -72,6 +73,19 @@ export function PlainCanvas({
           <PressablePin pin={pin} />
         </View>
       ))}
+      {onPick && (
+        <View
+          testID="ground"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+            onPick({
+              lng: west + (locationX / width) * (east - west),
+              lat: north - (locationY / height) * (north - south),
+            })
+          }
+        />
+      )}
     </>
   );
 }

@@ -17,6 +17,7 @@ import {
   showsAll,
   sitesOf,
   type Viewport,
+  zoomed,
 } from './scene';
 import { siteLabels } from './site-labels';
 
@@ -33,6 +34,8 @@ interface Props {
   uncertain?: Fix | null;
   /** A preview cannot be moved. */
   preview?: boolean;
+  /** Makes it a map to choose a place on, with buttons to zoom, since the plain ground has no pinch. */
+  onPick?: Scene['onPick'];
 }
 
 /** Every map in the app: project sites and a scale, under the screen's own pins and lines. */
@@ -44,6 +47,7 @@ export function SiteMap({
   lines = NO_LINES,
   uncertain,
   preview,
+  onPick,
 }: Props) {
   const t = useT();
   const [size, setSize] = useState<LayoutRectangle>();
@@ -52,7 +56,9 @@ export function SiteMap({
   const [framed, setFramed] = useState(reframed);
   const hasLostSomething =
     viewport && showsAll(viewport, cornersOf(framed.bounds)) && !showsAll(viewport, frame);
-  if (framed.key !== frameKey || hasLostSomething) setFramed(reframed());
+  if (framed.key !== frameKey || (hasLostSomething && !onPick)) setFramed(reframed());
+  const zoom = (factor: number) =>
+    viewport && setFramed({ key: frameKey, bounds: zoomed(viewport, factor, frame[0]) });
 
   const sites = useMemo(() => sitesOf(projects), [projects]);
   const circles = useMemo(
@@ -83,6 +89,7 @@ export function SiteMap({
             pins={viewport ? [...siteLabels(sites, viewport), ...pins(viewport)] : []}
             interactive={!preview}
             onViewport={setViewport}
+            onPick={onPick}
           />
         </View>
       )}
@@ -93,6 +100,22 @@ export function SiteMap({
             icon="scan-outline"
             label={t('map.fit')}
             onPress={() => setFramed(reframed())}
+          />
+        </View>
+      )}
+      {onPick && (
+        <View style={[styles.fit, styles.zoom]}>
+          <IconButton
+            look="plain"
+            icon="add"
+            label={t('attachments.zoomIn')}
+            onPress={() => zoom(1 / 4)}
+          />
+          <IconButton
+            look="plain"
+            icon="remove"
+            label={t('attachments.zoomOut')}
+            onPress={() => zoom(2)}
           />
         </View>
       )}
@@ -110,4 +133,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.card,
   },
+  zoom: { top: theme.space(2.5) + theme.target, borderWidth: 1, borderColor: theme.colors.outline },
 });

@@ -42,6 +42,7 @@ export interface Scene {
   pins: MapPin[];
   interactive: boolean;
   onViewport: (viewport: Viewport) => void;
+  onPick?: (place: Point) => void;
 }
 
 export const INDONESIA: Bounds = [95, -11, 141, 6];
@@ -86,6 +87,18 @@ export function fitted(
   const [lng, lat] = [(west + east) / 2, (south + north) / 2];
   const [halfWidth, halfHeight] = [(degreesAPixel * width) / 2, (degreesAPixel * height) / 2];
   return [lng - halfWidth, lat - halfHeight, lng + halfWidth, lat + halfHeight];
+}
+
+const SPAN_DEGREES = { least: 0.0005, most: 46 };
+
+/** The view scaled by a factor: around `focus` if that is in view, or else around its middle. */
+export function zoomed(viewport: Viewport, factor: number, focus?: Point): Bounds {
+  const [west, south, east, north] = viewport.bounds;
+  const middle = { lng: (west + east) / 2, lat: (south + north) / 2 };
+  const { lng, lat } = focus && showsAll(viewport, [focus]) ? focus : middle;
+  const span = Math.min(east - west, north - south) * factor;
+  const half = Math.min(SPAN_DEGREES.most, Math.max(SPAN_DEGREES.least, span)) / 2;
+  return [lng - half, Math.max(-85, lat - half), lng + half, Math.min(85, lat + half)];
 }
 
 export const sitesOf = (projects: ProjectPlace[]) =>

@@ -1,3 +1,13 @@
+import { sendNote } from '@/services/notes';
+import { sendTaskStatus } from '@/services/tasks';
 import { attachment } from './attachment';
+import { queuedKind } from './kind';
 
-export const projectsKinds = { attachment };
+const note = queuedKind({ role: 'action', send: sendNote });
+
+export const projectsKinds = {
+  attachment,
+  report: note,
+  taskNote: note,
+  taskStatus: queuedKind({ role: 'action', send: sendTaskStatus }),
+};

@@ -118,6 +118,8 @@ export default function WebMap({
       maxZoom={19}
       maxPitch={0}
       dragRotate={false}
+      cursor={scene.onPick && 'crosshair'}
+      onClick={({ lngLat }) => scene.onPick?.(lngLat.wrap())}
       onLoad={({ target }) => {
         target.touchZoomRotate.disableRotation();
         target.addImage(GRID_IMAGE, gridImage());
