@@ -51,7 +51,7 @@ export function useLongList<Name extends keyof Lists>(of: ListOf<Name>, firstPag
   const query = useRead<Lists[Name][number][]>(
     ['project-list', of, asked],
     (companyId) => fetchList(companyId, { ...of, ...asked }),
-    { enabled, placeholderData: keepPreviousData },
+    { enabled, placeholderData: keepPreviousData, meta: { fleeting: true } },
   );
   const read: Lists[Name][number][] = (enabled && query.data) || firstPage;
   const isReading = enabled && (query.isPending || query.isPlaceholderData);

@@ -3,6 +3,7 @@ import { attachmentList } from '@domain/attachments';
 import { projectPlace } from '@domain/geo';
 import { ROLES } from '@domain/permissions';
 import { type ProjectForm, projectStatus } from '@domain/projects';
+import { materialUsage } from '@domain/stock';
 import { rpc, saved } from './call';
 import { named, noteList } from './notes';
 import { task } from './tasks';
@@ -41,6 +42,7 @@ const projectDetail = lists.omit({ notes: true }).extend({
   site: projectPlace.shape.site,
   cost: cost.nullable(),
   team: z.array(person),
+  usage: materialUsage,
 });
 
 const cards = z.array(card);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type TaskForm, type TaskStatus, taskStatus } from '@domain/projects';
+import { materialUsage } from '@domain/stock';
 import { rpc, saved } from './call';
 import { named, noteList } from './notes';
 
@@ -14,7 +15,13 @@ export const task = z.object({
 
 const myTasks = z.array(task.extend({ project: named }));
 
-const taskDetail = z.object({ task, project: named, maySetStatus: z.boolean(), notes: noteList });
+const taskDetail = z.object({
+  task,
+  project: named,
+  maySetStatus: z.boolean(),
+  notes: noteList,
+  usage: materialUsage,
+});
 
 export type Task = z.output<typeof task>;
 export type TaskDetail = z.output<typeof taskDetail>;

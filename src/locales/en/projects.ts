@@ -36,6 +36,7 @@ export const projects = {
     reports: 'Reports',
     photos: 'Photos',
     documents: 'Documents',
+    materials: 'Materials',
   },
   progress: 'Progress by task weight',
   tasksDone: '{{done}} of {{tasks}} tasks done',

@@ -36,6 +36,7 @@ export const projects = {
     reports: 'Laporan',
     photos: 'Foto',
     documents: 'Dokumen',
+    materials: 'Material',
   },
   progress: 'Progres menurut bobot',
   tasksDone: '{{done}} dari {{tasks}} tugas selesai',

@@ -17,7 +17,7 @@ import { useProject } from '@/hooks/projects';
 import { useT } from '@/locales';
 import { Refusal } from '@domain/refusal';
 import { Overview } from './Overview';
-import { Documents, Photos, Reports, Tasks } from './sections';
+import { Documents, Materials, Photos, Reports, Tasks } from './sections';
 
 const SECTIONS = {
   overview: Overview,
@@ -25,6 +25,7 @@ const SECTIONS = {
   reports: Reports,
   photos: Photos,
   documents: Documents,
+  materials: Materials,
 };
 
 type SectionName = keyof typeof SECTIONS;
@@ -74,7 +75,7 @@ export function ProjectScreen({ projectId }: { projectId: string }) {
   const names = (Object.keys(SECTIONS) as SectionName[]).slice(isDesk ? 1 : 0);
   const section = names.includes(chosen) ? chosen : 'tasks';
   const Section = SECTIONS[section];
-  const action = <MainAction section={section} projectId={projectId} />;
+  const action = section !== 'materials' && <MainAction section={section} projectId={projectId} />;
   const chips = (
     <Chips>
       {names.map((name) => (

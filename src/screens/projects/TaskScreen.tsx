@@ -8,6 +8,7 @@ import {
   Spinner,
   useIsDesk,
 } from '@/components/kit';
+import { UsageList } from '@/components/UsageList';
 import { useOpen } from '@/hooks/navigation';
 import { type Task, useSetTaskStatus, useTask } from '@/hooks/tasks';
 import { useT } from '@/locales';
@@ -69,6 +70,7 @@ export function TaskScreen({ taskId }: { taskId: string }) {
           >
             <TaskCard {...detail} />
             {isDesk && action}
+            <UsageList usage={detail.usage ?? []} projectId={detail.project.id} taskId={taskId} />
           </Columns>
         )}
       </Loaded>

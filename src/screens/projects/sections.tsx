@@ -1,5 +1,6 @@
 import { Gallery } from '@/components/attachments';
 import { Card, List } from '@/components/kit';
+import { UsageList } from '@/components/UsageList';
 import { useFilesOf } from '@/hooks/attachments';
 import { useMayTakeDown, useNotesOf } from '@/hooks/notes';
 import { type ProjectDetail, useLongList } from '@/hooks/projects';
@@ -113,4 +114,8 @@ export function Documents({ project }: Props) {
       </List>
     </LongList>
   );
+}
+
+export function Materials({ project }: Props) {
+  return <UsageList usage={project.usage} projectId={project.card.id} />;
 }
