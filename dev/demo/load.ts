@@ -26,5 +26,7 @@ export const loadDemo = (local: LocalSupabase) =>
         login,
         key,
       ]);
+      // They have worked for weeks, so none of them reads as just invited.
+      await db.query('update auth.users set last_sign_in_at = now() where id = $1', [login]);
     }
   });

@@ -8,14 +8,14 @@ const LONG_NAME = 'Raden Mas Muhammad Abdurrahman Wiryokusumo Hadiningrat Putra'
 const starting = (words) => new RegExp(`^${words}`);
 
 for (const [view, { members, account, common }, options] of [
-  ['phone-id', id, { locale: 'id-ID' }],
-  ['phone-en', en, {}],
-  ['desk-id', id, { ...DESK, locale: 'id-ID' }],
-  ['desk-en', en, DESK],
+  ['id-360', id, { locale: 'id-ID' }],
+  ['en-360', en, {}],
+  ['id-1280', id, { ...DESK, locale: 'id-ID' }],
+  ['en-1280', en, DESK],
 ]) {
   async function shoot(page, name, words) {
     await expect(text(page, words)).toBeVisible();
-    await page.screenshot({ path: `screenshots/members-${name}-${view}.png` });
+    await page.screenshot({ path: `screenshots/${view}/members-${name}.png` });
     await expectAccessible(page);
   }
 

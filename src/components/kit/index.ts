@@ -18,6 +18,7 @@ export { Loaded, Spinner } from './Loaded';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { PickerField } from './PickerField';
+export { Prefilled } from './Prefilled';
 export { usePullToRefresh } from './refresh';
 export { Ring } from './Ring';
 export { Divider, Row } from './Row';

@@ -10,7 +10,7 @@ export const members = {
   inviteAnother: 'Invite another',
   roles: { admin: 'Admin', manager: 'Manager', worker: 'Worker' },
   roleHelp: {
-    admin: 'Also runs users, settings and money',
+    admin: 'Also runs users and money',
     manager: 'Runs the team, projects and stock',
     worker: 'Clocks in and works on tasks',
   },

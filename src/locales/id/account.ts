@@ -97,7 +97,7 @@ export const account = {
     },
   },
   steps: {
-    break: { title: 'Tentukan istirahat', help: 'Menentukan kapan lembur dimulai' },
+    break: { title: 'Tentukan istirahat', help: 'Penentu hitungan lembur' },
     project: { title: 'Tambah proyek', help: 'Tempat tim Anda absen' },
     crew: { title: 'Undang tim Anda', help: 'Dengan atau tanpa email' },
     wages: { title: 'Atur upah', help: 'Agar gaji tiap pekerja terhitung' },

@@ -10,7 +10,7 @@ export const members = {
   inviteAnother: 'Undang lagi',
   roles: { admin: 'Admin', manager: 'Manajer', worker: 'Pekerja' },
   roleHelp: {
-    admin: 'Juga mengurus pengguna dan keuangan',
+    admin: 'Juga mengurus akses dan uang',
     manager: 'Mengurus tim, proyek, dan stok',
     worker: 'Absen dan mengerjakan tugas',
   },
@@ -92,7 +92,7 @@ export const members = {
   },
   deletion: {
     action: 'Hapus anggota',
-    hint: 'Data pribadi dihapus selamanya',
+    hint: 'Data pribadi ikut dihapus',
     title: 'Hapus {{name}}?',
     help: 'Nama, kontak, posisi, selfie, dan semua berkas yang ia unggah akan dihapus. Jam kerja dan nominal tetap ada atas nama “Mantan anggota”.',
     warning:

@@ -3,11 +3,11 @@ import {
   ChoiceField,
   Columns,
   FormScreen,
+  Prefilled,
   MoneyField,
   TextField,
   useForm,
 } from '@/components/kit';
-import { Prefilled } from '@/components/kit/Prefilled';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { type CompanySettings, useCompanySettings, useUpdateCompany } from '@/hooks/account';
 import { useT } from '@/locales';

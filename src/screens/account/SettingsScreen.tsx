@@ -102,11 +102,6 @@ export function SettingsScreen() {
             onPress={() => openSystemSettings()}
           />
         )}
-        <Row
-          icon="trash-outline"
-          title={t('account.deletion.title')}
-          onPress={() => open('deleteAccount')}
-        />
       </List>
       <PhoneList />
       <Button
@@ -114,6 +109,12 @@ export function SettingsScreen() {
         icon="log-out-outline"
         label={t('account.logOut')}
         onPress={() => setSheet('logOut')}
+      />
+      <Button
+        compact
+        look="plain"
+        label={t('account.deletion.title')}
+        onPress={() => open('deleteAccount')}
       />
 
       {sheet === 'company' && <CompanySheet onClose={close} />}

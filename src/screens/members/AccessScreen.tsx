@@ -1,14 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { Columns, FormScreen, List, Notice, Row, useForm } from '@/components/kit';
-import { Prefilled } from '@/components/kit/Prefilled';
+import { Columns, FormScreen, Prefilled, List, Notice, Row, useForm } from '@/components/kit';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { type MemberPage, useMemberActions, useMemberPage } from '@/hooks/members';
 import { useT } from '@/locales';
 import { accessForm } from '@domain/members';
 import { DEFAULT_PERMISSIONS, grantableTo, type Permission, type Role } from '@domain/permissions';
 import { roleChoices } from './role-choices';
-
-const GROUPS_BESIDE_ROLE = 1;
 
 function AccessForm({ member }: { member: MemberPage }) {
   const t = useT();
@@ -47,10 +44,11 @@ function AccessForm({ member }: { member: MemberPage }) {
       ))}
     </List>
   ));
+  const underRole = Math.floor(groups.length / 2);
 
   return (
     <FormScreen title={t('members.access')} subtitle={member.name} width="columns" form={form}>
-      <Columns side={groups.slice(GROUPS_BESIDE_ROLE)}>
+      <Columns side={groups.slice(underRole)}>
         <List title={t('members.role')}>
           {roleChoices(t).map(({ value, label, detail }) => (
             <Row
@@ -63,7 +61,7 @@ function AccessForm({ member }: { member: MemberPage }) {
           ))}
         </List>
         <Notice text={t(role === 'worker' ? 'members.workerAccessHelp' : 'members.accessHelp')} />
-        {groups.slice(0, GROUPS_BESIDE_ROLE)}
+        {groups.slice(0, underRole)}
       </Columns>
     </FormScreen>
   );

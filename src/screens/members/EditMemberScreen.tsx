@@ -1,5 +1,4 @@
-import { Card, FormScreen, TextField, useForm } from '@/components/kit';
-import { Prefilled } from '@/components/kit/Prefilled';
+import { Card, FormScreen, Prefilled, TextField, useForm } from '@/components/kit';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { type MemberPage, useMemberActions, useMemberPage } from '@/hooks/members';
 import { useT } from '@/locales';

@@ -61,7 +61,7 @@ export function MemberScreen({ memberId }: { memberId: string }) {
         query.data &&
         !isDeleting && (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('members.edit')}
             onPress={() => open('editMember', { memberId })}
           />

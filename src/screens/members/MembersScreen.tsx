@@ -10,8 +10,9 @@ import {
   Notice,
   Row,
   SearchField,
+  useIsDesk,
 } from '@/components/kit';
-import { useMay, useMember } from '@/context/MemberProvider';
+import { useMay } from '@/context/MemberProvider';
 import { type ListedMember, useMembers } from '@/hooks/members';
 import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
@@ -36,7 +37,7 @@ export function MembersScreen() {
   const t = useT();
   const open = useOpen();
   const query = useMembers();
-  const { company } = useMember();
+  const isDesk = useIsDesk();
   const setsWages = useMay('payroll');
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -48,7 +49,6 @@ export function MembersScreen() {
   return (
     <ListScreen
       title={t('members.title')}
-      subtitle={company.name}
       query={query}
       actions={
         setsWages && (
@@ -97,11 +97,11 @@ export function MembersScreen() {
       items={members
         .filter(passes(filter))
         .filter(({ name, email }) => matchesSearch(search, name, email))}
-      row={({ id, name, role, status }) => (
+      row={({ id, name, role, status, email, phone }) => (
         <Row
           leading={<Avatar name={name} />}
           title={name}
-          detail={t(`members.roles.${role}`)}
+          detail={[t(`members.roles.${role}`), isDesk && email, isDesk && phone]}
           trailing={status === 'active' ? undefined : <StatusBadge status={status} />}
           onPress={() => open('member', { memberId: id })}
         />

@@ -4,13 +4,13 @@ import {
   ConfirmSheet,
   DateField,
   FormScreen,
+  Prefilled,
   IconButton,
   List,
   MoneyField,
   Row,
   useForm,
 } from '@/components/kit';
-import { Prefilled } from '@/components/kit/Prefilled';
 import { useSaveAndLeave } from '@/components/save-and-leave';
 import { useMemberActions, useWageHistory, type WageHistory } from '@/hooks/members';
 import { useToday } from '@/hooks/time';
