@@ -45,7 +45,8 @@ declare
 begin
   return json_build_object(
     'break', (select unpaid_break_minutes is not null from public.companies where id = p_company),
-    'project', exists (select from public.projects where company_id = p_company),
+    'project', not 'projectsManage' = any (me.permissions)
+      or exists (select from public.projects where company_id = p_company),
     'crew', exists (select from public.members where company_id = p_company and id <> me.id),
     'wages', not 'payroll' = any (me.permissions) or (
       exists (select from public.wages where company_id = p_company) and not exists (

@@ -3,7 +3,7 @@ import { DEFAULT_PERMISSIONS } from '@domain/permissions';
 import { HOUR, MINUTE } from '@domain/time';
 import { clientFor } from '../../dev/supabase/access';
 import { addMember, local, newCompany, sql } from '../support/company';
-import { askLeave, decideLeave } from '../support/leave';
+import { askLeave, decideLeave, inDays } from '../support/leave';
 import { clockIn, clockOut, consent, shiftsOf } from '../support/shifts';
 import { tracesOf } from '../support/traces';
 
@@ -104,7 +104,17 @@ async function useEverything() {
   const leave = await askLeave(worker, 3, 4, { p_note: `Surat dari ${worker.email}` });
   await decideLeave(manager, leave);
   await decideLeave(worker, await askLeave(labourer, 3), `Tanya ${name}`);
+  const report = randomUUID();
+  await worker.call('add_note', {
+    ...ours,
+    p_id: report,
+    p_project: company.project.id,
+    p_text: `Cor selesai.\n${name}`,
+    p_age_ms: 0,
+    p_report_date: inDays(0),
+  });
   for (const [by, type, parent] of [
+    [worker, 'report', report],
     [worker, 'leave', leave],
     [manager, 'leave', leave],
     [worker, 'project', company.project.id],

@@ -41,6 +41,10 @@ test('from nothing: create a company, invite a worker, who clocks in and appears
   await owner.getByRole('radio', { name: /^WIT Maluku/ }).click();
   await button(owner, 'Create company').click();
 
+  await button(owner, /^Add a project/).click();
+  await expect(owner).toHaveURL(/projects\/new$/);
+  await button(owner, 'Back').click();
+
   await button(owner, /^Invite your crew/).click();
   await field(owner, 'Name').fill('Budi Santoso');
   await field(owner, 'E-mail').fill(workerEmail);

@@ -14,6 +14,7 @@ export function NextSteps() {
 
   const steps = [
     { name: 'break', icon: 'cafe-outline', start: () => setChoosingBreak(true) },
+    { name: 'project', icon: 'business-outline', start: () => open('newProject') },
     { name: 'crew', icon: 'person-add-outline', start: () => open('invite') },
     { name: 'wages', icon: 'cash-outline', start: () => open('wages') },
   ] as const;

@@ -22,7 +22,7 @@ test('an owner creates a company and invites a worker', async () => {
   await tap('Give access');
   await see('Budi can sign in now');
   await reopen('members');
-  await tap(/^Budi.*Invited/);
+  await tap(/Budi.*Invited/);
   expect(await see(worker)).toHaveLength(1);
 });
 

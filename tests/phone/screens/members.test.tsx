@@ -14,7 +14,7 @@ test('an admin looks after a day labourer, from adding to deleting', async () =>
   await tap('Add worker');
   await tap('Done');
 
-  await tap(/^Ujang/);
+  await tap(/Ujang/);
   await tap('Edit details');
   await type('Name', 'Ujang Solihin');
   await tap('Save');
@@ -51,10 +51,10 @@ test('an owner sets the company up, and as its last admin cannot ask for deletio
   await waitFor(() => expect(screen.queryAllByText('Choose the break').length).toBe(0));
 
   await tap(/^Set wages/);
-  await tap(/^Budi Santoso/);
+  await tap(/Budi Santoso/);
   await type('Daily wage', '150000');
   await tap('Save');
-  await tap(/^Budi Santoso.*150\.000 a day/);
+  await tap(/Budi Santoso.*150\.000 a day/);
   await tap(/^Delete the wage from/);
   await tap('Delete');
   await waitFor(() => expect(screen.queryAllByText('Wage history').length).toBe(0));
