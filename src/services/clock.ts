@@ -70,6 +70,7 @@ const myDay = z.object({
     }),
   ),
   projects: z.array(projectPlace),
+  unpaidBreakMinutes: z.number(),
   shifts: z.array(shiftSummary),
 });
 

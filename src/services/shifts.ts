@@ -1,8 +1,27 @@
 import { z } from 'zod';
+import { editKind } from '@domain/attendance';
 import { point, projectPlace } from '@domain/geo';
 import { shiftFlag, shiftStatus, shiftSummary, trackingMode } from '@domain/shifts';
 import type { Period } from '@domain/time';
 import { rpc, saved } from './call';
+
+const shiftValues = z
+  .object({
+    clockInAt: z.number(),
+    clockOutAt: z.number().nullable(),
+    project: z.string().nullable(),
+  })
+  .nullable();
+
+const shiftEdit = z.object({
+  id: z.string(),
+  kind: editKind,
+  by: z.string(),
+  at: z.number(),
+  reason: z.string().nullable(),
+  before: shiftValues,
+  after: shiftValues,
+});
 
 const shiftStory = z.object({
   now: z.number(),
@@ -21,6 +40,9 @@ const shiftStory = z.object({
   openedBy: z.string().nullable(),
   closedBy: z.string().nullable(),
   claimedClockOutAt: z.number().nullable(),
+  voided: z.boolean(),
+  endReviewed: z.boolean(),
+  edits: z.array(shiftEdit),
   pathAccess: z.enum(['shown', 'hidden', 'deleted']),
   trackingChanges: z.array(z.object({ at: z.number(), mode: trackingMode })),
   pings: z.array(z.tuple([z.number(), z.number(), z.number(), z.number().nullable()])),
@@ -34,6 +56,10 @@ export const fetchShiftStory = (shiftId: string) =>
   rpc('shift_story', { p_shift: shiftId }, shiftStory);
 
 export const fetchShiftHistory = (memberId: string, { from, to }: Period) =>
-  rpc('shift_history', { p_member: memberId, p_from: from, p_to: to }, shiftHistory);
+  rpc(
+    'shift_history',
+    { p_member: memberId, p_from: from, p_to: to, p_with_voided: true },
+    shiftHistory,
+  );
 
 export const closeShift = (shiftId: string) => rpc('close_shift', { p_shift: shiftId }, saved);

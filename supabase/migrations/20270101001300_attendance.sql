@@ -103,7 +103,7 @@ begin
     'shifts', public.shift_history(m.id, p_day, p_day, p_with_voided => true),
     'assignments', (
       select coalesce(json_agg(json_build_object(
-        'id', planned.id, 'project', p.name,
+        'id', planned.id, 'projectId', p.id, 'project', p.name,
         'startsAt', private.ms(planned.starts_at), 'endsAt', private.ms(planned.ends_at)
       ) order by planned.starts_at), '[]')
       from public.assignments planned join public.projects p on p.id = planned.project_id
@@ -148,3 +148,12 @@ begin
 end $$;
 
 grant execute on function public.team_day, public.member_day, public.month_recap to authenticated;
+
+create function public.shift_projects(p_company uuid) returns json
+language sql stable
+return (
+  select coalesce(json_agg(json_build_object('id', id, 'name', name) order by status = 'done', name), '[]')
+  from public.projects where company_id = p_company
+);
+
+grant execute on function public.shift_projects to authenticated;

@@ -1,3 +1,23 @@
+import { AssignScreen } from '@/screens/schedule/AssignScreen';
+import { ClearDaysScreen } from '@/screens/schedule/ClearDaysScreen';
+import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
 import type { RouteTable } from './route';
 
-export const scheduleRoutes = {} satisfies RouteTable;
+const needs = ['schedule'] as const;
+
+export const scheduleRoutes = {
+  schedule: {
+    path: 'schedule',
+    title: 'schedule.title',
+    screen: ScheduleScreen,
+    needs,
+    module: { icon: 'calendar' },
+  },
+  assign: { path: 'schedule/assign', title: 'schedule.assign', screen: AssignScreen, needs },
+  clearDays: {
+    path: 'schedule/clear',
+    title: 'schedule.clear.title',
+    screen: ClearDaysScreen,
+    needs,
+  },
+} satisfies RouteTable;

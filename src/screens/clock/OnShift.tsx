@@ -14,8 +14,8 @@ import { useNow } from '@/hooks/time';
 import { useLocationAccess } from '@/hooks/tracking';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
-import { closedTime, REGULAR_DAY } from '@domain/shifts';
-import { type Day, dayOf, SECOND } from '@domain/time';
+import { closedTime, overtimeBeginsAfter } from '@domain/shifts';
+import { type Day, dayOf, MINUTE, SECOND } from '@domain/time';
 import { type ClockProps, DayCard } from './DayCard';
 import { TodayList } from './TodayList';
 
@@ -29,13 +29,14 @@ function Timer({ shift, day, startedAt }: { shift: PhoneShift; day: Day; started
   const format = useFormat();
   const trail = useTrail(shift);
   const elapsed = useElapsed(shift);
-  const earlier =
-    useMyDay().data?.shifts.filter(({ id, date }) => date === day && id !== shift.id) ?? [];
+  const { shifts = [], unpaidBreakMinutes = 0 } = useMyDay().data ?? {};
+  const earlier = shifts.filter(({ id, date }) => date === day && id !== shift.id);
+  const regular = overtimeBeginsAfter(earlier, startedAt, unpaidBreakMinutes * MINUTE);
   const worked = closedTime(earlier) + elapsed;
 
   return (
     <>
-      <Ring size={220} progress={worked / REGULAR_DAY}>
+      <Ring size={220} progress={worked / regular}>
         <Text kind="hero" role="timer" allowFontScaling={false}>
           {format.stopwatch(elapsed)}
         </Text>
@@ -47,8 +48,8 @@ function Timer({ shift, day, startedAt }: { shift: PhoneShift; day: Day; started
       <Figures
         figures={[
           {
-            label: t(worked > REGULAR_DAY ? 'clock.overtime' : 'clock.untilOvertime'),
-            value: format.duration(Math.abs(REGULAR_DAY - worked)),
+            label: t(worked > regular ? 'clock.overtime' : 'clock.untilOvertime'),
+            value: format.duration(Math.abs(regular - worked)),
           },
           { label: t('shifts.distance'), value: trail ? format.distance(trail.distanceM) : '–' },
           {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Badge, Card, Figures, ListScreen, Row, Stepper, Text } from '@/components/kit';
 import { UnsentBadge } from '@/components/UnsentBadge';
 import { useOpen } from '@/hooks/navigation';
@@ -7,6 +6,7 @@ import { useMyShifts } from '@/hooks/shifts';
 import { useToday } from '@/hooks/time';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { DayLabel } from '@/screens/schedule/DayLabel';
 import { closedTime, type ShiftSummary } from '@domain/shifts';
 import { monthOf } from '@domain/time';
 
@@ -17,12 +17,7 @@ function ShiftRow({ shift }: { shift: ShiftSummary }) {
   const { date, clockInAt, clockOutAt, status } = shift;
   return (
     <Row
-      leading={
-        <View style={{ minWidth: 40, alignItems: 'center' }}>
-          <Text kind="heading">{format.dayOfMonth(date)}</Text>
-          <Text kind="caption">{format.weekday(date)}</Text>
-        </View>
-      }
+      leading={<DayLabel day={date} />}
       title={
         clockOutAt
           ? format.span(clockInAt, clockOutAt)
@@ -32,9 +27,12 @@ function ShiftRow({ shift }: { shift: ShiftSummary }) {
         shift.project ?? t('clock.noProject'),
         status !== 'active' && status !== 'closed' && t(`shifts.status.${status}`),
         shift.flags.length > 0 && t('map.flagged'),
+        shift.edited && !shift.voided && t('shifts.corrected'),
       ]}
       trailing={
-        clockOutAt ? (
+        shift.voided ? (
+          <Badge label={t('shifts.void.done')} />
+        ) : clockOutAt ? (
           <Text kind="label">{format.duration(clockOutAt - clockInAt)}</Text>
         ) : (
           <Badge tone="good" label={t('shifts.status.active')} />
@@ -54,8 +52,9 @@ export function HistoryScreen() {
   const query = useMyShifts(month);
 
   const shifts = query.data ?? [];
-  const days = new Set(shifts.filter(({ clockOutAt }) => clockOutAt).map(({ date }) => date)).size;
-  const worked = closedTime(shifts);
+  const counted = shifts.filter(({ voided }) => !voided);
+  const days = new Set(counted.filter(({ clockOutAt }) => clockOutAt).map(({ date }) => date)).size;
+  const worked = closedTime(counted);
 
   return (
     <ListScreen

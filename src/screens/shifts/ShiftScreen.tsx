@@ -1,15 +1,17 @@
 import { useState } from 'react';
-import { Linking, ScrollView, StyleSheet, View } from 'react-native';
-import { Divider, IconButton, Loaded, Screen, usePullToRefresh } from '@/components/kit';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider, Loaded, Screen, usePullToRefresh } from '@/components/kit';
 import { MapWithPanel } from '@/components/map/MapWithPanel';
-import { useMay, useMember } from '@/context/MemberProvider';
+import { useMember } from '@/context/MemberProvider';
+import { useMayCorrect } from '@/hooks/corrections';
 import { useShiftStory } from '@/hooks/shifts';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { theme } from '@/theme';
 import { dayOf } from '@domain/time';
-import { CloseShiftButton } from './CloseShiftButton';
+import { CallButton } from './CallButton';
 import { Replay } from './Replay';
+import { ShiftActions } from './ShiftActions';
 import { StoryFacts } from './StoryFacts';
 import { StoryMap } from './StoryMap';
 
@@ -18,8 +20,8 @@ export function ShiftScreen({ shiftId }: { shiftId: string }) {
   const t = useT();
   const format = useFormat();
   const me = useMember();
-  const mayClose = useMay('attendance');
   const { query, story } = useShiftStory(shiftId);
+  const mayCorrect = useMayCorrect(story?.member.id) && !story?.voided;
   const refreshControl = usePullToRefresh(query);
   const [position, setPosition] = useState(1);
   const [expanded, setExpanded] = useState(false);
@@ -33,7 +35,7 @@ export function ShiftScreen({ shiftId }: { shiftId: string }) {
   }
 
   const { member, project, clockInAt, until } = story;
-  const isMine = member.id === me.id;
+  const phone = story.status === 'active' && member.id !== me.id ? member.phone : null;
   const moment = clockInAt + position * (until - clockInAt);
 
   return (
@@ -62,16 +64,10 @@ export function ShiftScreen({ shiftId }: { shiftId: string }) {
           )}
           <StoryFacts story={story} />
         </ScrollView>
-        {story.status === 'active' && !isMine && (
+        {(phone !== null || mayCorrect) && (
           <View style={styles.actions}>
-            {member.phone && (
-              <IconButton
-                icon="call-outline"
-                label={t('shifts.call')}
-                onPress={() => Linking.openURL(`tel:${member.phone}`)}
-              />
-            )}
-            <View style={styles.close}>{mayClose && <CloseShiftButton story={story} />}</View>
+            {phone && <CallButton phone={phone} />}
+            {mayCorrect && <ShiftActions story={story} />}
           </View>
         )}
       </MapWithPanel>
@@ -91,5 +87,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space(2),
     paddingVertical: theme.space(1.5),
   },
-  close: { flex: 1 },
 });

@@ -5,6 +5,8 @@ import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { isTrackingOn } from '@domain/shifts';
 import { timeOnSite } from '@domain/tracking/route';
+import { EditHistory } from './EditHistory';
+import { ShiftReview } from './ShiftReview';
 import { Timeline } from './Timeline';
 
 // Memoised, as a replay draws the screen around it ten times a second.
@@ -15,9 +17,12 @@ export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) 
   const site = story.project?.site;
   const isOff = !isTrackingOn(tracking);
   const isMeasured = pathAccess === 'shown' && (!isOff || route.sightings.length > 1);
+  const needsReview =
+    story.claimedClockOutAt !== null || (story.status === 'autoClosed' && !story.endReviewed);
 
   return (
     <>
+      {story.voided && <Notice title={t('shifts.void.done')} text={t('shifts.void.doneHelp')} />}
       <Figures
         figures={[
           { label: t('shifts.duration'), value: format.duration(until - story.clockInAt) },
@@ -31,6 +36,7 @@ export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) 
           },
         ]}
       />
+      {needsReview && <ShiftReview review={{ ...story, memberId: story.member.id }} />}
       {tracking === 'noPhone' && <Notice text={t('shifts.noPhone', { name: story.openedBy })} />}
       {isOff && tracking !== 'noPhone' && (
         <Notice
@@ -49,6 +55,7 @@ export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) 
       ))}
       {pathAccess !== 'shown' && <Notice text={t(`shifts.path.${pathAccess}`)} />}
       <Timeline story={story} />
+      {story.edits.length > 0 && <EditHistory story={story} />}
     </>
   );
 });

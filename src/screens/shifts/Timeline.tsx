@@ -59,6 +59,7 @@ function eventsOf(story: Story, t: Translate, format: Format): Event[] {
     detail: [
       format.time(clockInAt),
       where(story.clockInPlace),
+      story.openedBy && t('shifts.by', { name: story.openedBy }),
       clockInReceivedAt - clockInAt > SILENCE &&
         t('shifts.received', { time: format.dateTime(clockInReceivedAt) }),
     ],
@@ -75,7 +76,7 @@ function eventsOf(story: Story, t: Translate, format: Format): Event[] {
     detail: [
       format.time(clockOutAt),
       where(story.clockOutPlace),
-      story.closedBy,
+      story.closedBy && t('shifts.by', { name: story.closedBy }),
       claimedClockOutAt !== null && t('shifts.claimed', { time: format.time(claimedClockOutAt) }),
     ],
   };

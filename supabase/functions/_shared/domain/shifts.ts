@@ -23,6 +23,8 @@ export const shiftSummary = z.object({
   flags: z.array(shiftFlag),
   clockInAt: z.number(),
   clockOutAt: z.number().nullable(),
+  voided: z.boolean(),
+  edited: z.boolean(),
 });
 
 export type ShiftSummary = z.output<typeof shiftSummary>;
@@ -30,3 +32,17 @@ export type ShiftSummary = z.output<typeof shiftSummary>;
 /** An active shift counts once it is closed. */
 export const closedTime = (shifts: ShiftSummary[]) =>
   shifts.reduce((sum, shift) => sum + (shift.clockOutAt ?? shift.clockInAt) - shift.clockInAt, 0);
+
+/**
+ * How long a day's shifts last together before overtime begins, once one has started at `startedAt`.
+ * The time between them counts toward the unpaid break, as it does in `private.daily_hours`.
+ */
+export function overtimeBeginsAfter(
+  earlier: ShiftSummary[],
+  startedAt: number,
+  unpaidBreak: number,
+) {
+  const firstIn = Math.min(startedAt, ...earlier.map(({ clockInAt }) => clockInAt));
+  const between = startedAt - firstIn - closedTime(earlier);
+  return REGULAR_DAY + Math.max(0, unpaidBreak - between);
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { attendanceStatus, leaveKind } from '@domain/attendance';
+import { shiftSummary } from '@domain/shifts';
+import { type Day, SECOND } from '@domain/time';
+import { rpc } from './call';
+
+const maybeNumber = z.number().nullable();
+
+const teamDay = z.object({
+  toReview: z.number(),
+  people: z.array(
+    z.tuple([
+      z.string(),
+      z.string(),
+      attendanceStatus,
+      leaveKind.nullable(),
+      maybeNumber,
+      maybeNumber,
+      z.number(),
+      maybeNumber,
+      z.boolean(),
+      z.boolean(),
+      z.number(),
+    ]),
+  ),
+});
+
+export async function fetchTeamDay(companyId: string, day: Day) {
+  const { toReview, people } = await rpc('team_day', { p_company: companyId, p_day: day }, teamDay);
+  return {
+    toReview,
+    people: people.map(
+      ([id, name, status, leave, dueAt, inAt, worked, late, needsReview, flagged, openTasks]) => ({
+        id,
+        name,
+        status,
+        leave,
+        dueAt,
+        inAt,
+        worked: worked * SECOND,
+        lateBy: (late ?? 0) * SECOND,
+        needsReview,
+        flagged,
+        openTasks,
+      }),
+    ),
+  };
+}
+
+const memberDay = z.object({
+  name: z.string(),
+  phone: z.string().nullable(),
+  status: attendanceStatus,
+  leave: leaveKind.nullable(),
+  lateSeconds: maybeNumber,
+  closedSeconds: z.number(),
+  breakSeconds: z.number(),
+  overtimeSeconds: z.number(),
+  pendingOvertimeSeconds: z.number(),
+  openTasks: z.number(),
+  shifts: z.array(shiftSummary),
+  assignments: z.array(
+    z.object({ id: z.string(), project: z.string(), startsAt: z.number(), endsAt: z.number() }),
+  ),
+});
+
+export type MemberDay = z.output<typeof memberDay>;
+
+export const fetchMemberDay = (companyId: string, memberId: string, day: Day) =>
+  rpc('member_day', { p_company: companyId, p_member: memberId, p_day: day }, memberDay);
+
+const monthRecap = z.array(
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    needsReview: z.boolean(),
+    days: z.array(z.tuple([z.number(), attendanceStatus, z.number(), z.number()])),
+  }),
+);
+
+export async function fetchMonthRecap(companyId: string, month: Day) {
+  const people = await rpc('month_recap', { p_company: companyId, p_month: month }, monthRecap);
+  return people.map((person) => ({
+    ...person,
+    days: person.days.map(([dayOfMonth, status, worked, overtime]) => ({
+      dayOfMonth,
+      status,
+      worked: worked * SECOND,
+      overtime: overtime * SECOND,
+    })),
+  }));
+}
