@@ -60,7 +60,13 @@ const memberDay = z.object({
   openTasks: z.number(),
   shifts: z.array(shiftSummary),
   assignments: z.array(
-    z.object({ id: z.string(), project: z.string(), startsAt: z.number(), endsAt: z.number() }),
+    z.object({
+      id: z.string(),
+      projectId: z.string(),
+      project: z.string(),
+      startsAt: z.number(),
+      endsAt: z.number(),
+    }),
   ),
 });
 

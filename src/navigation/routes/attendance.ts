@@ -33,6 +33,6 @@ export const attendanceRoutes = {
     title: 'attendance.crew.title',
     screen: CrewClockScreen,
     needs: ['crewClock'],
-    module: { icon: 'checkmark-done-circle' },
+    module: { icon: 'people-circle' },
   },
 } satisfies RouteTable;

@@ -1,7 +1,8 @@
 import { Avatar, Badge, Row } from '@/components/kit';
 import type { Attendee } from '@/hooks/attendance';
-import { useT } from '@/locales';
+import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { LEAVE_NAMES } from '@domain/leave';
 import { STATUS_TONES } from './status';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 export function AttendeeRow({ person, isOpen, onPress }: Props) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   const { status, leave, inAt, dueAt, lateBy, worked, openTasks } = person;
   return (
     <Row
@@ -23,7 +25,7 @@ export function AttendeeRow({ person, isOpen, onPress }: Props) {
         inAt !== null
           ? format.time(inAt)
           : leave
-            ? t(`leave.kinds.${leave}`)
+            ? LEAVE_NAMES[leave][language]
             : dueAt !== null && t('attendance.due', { time: format.time(dueAt) }),
         lateBy > 0 && t('attendance.lateBy', { time: format.duration(lateBy) }),
         worked > 0 && format.duration(worked),

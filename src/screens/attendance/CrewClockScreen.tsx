@@ -8,6 +8,7 @@ import {
   ListScreen,
   matchesSearch,
   Notice,
+  Row,
   SearchField,
   toast,
 } from '@/components/kit';

@@ -16,12 +16,13 @@ import { type MemberDay, useMemberDay } from '@/hooks/attendance';
 import { useMayCorrect } from '@/hooks/corrections';
 import { useOpen } from '@/hooks/navigation';
 import { useShiftStory } from '@/hooks/shifts';
-import { useT } from '@/locales';
+import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { CallButton } from '@/screens/shifts/CallButton';
 import { ShiftActions } from '@/screens/shifts/ShiftActions';
 import { StoryFacts } from '@/screens/shifts/StoryFacts';
 import { theme } from '@/theme';
+import { LEAVE_NAMES } from '@domain/leave';
 import type { ShiftSummary } from '@domain/shifts';
 import { type Day, SECOND } from '@domain/time';
 import { STATUS_TONES } from './status';
@@ -29,10 +30,11 @@ import { STATUS_TONES } from './status';
 function DaySummary({ person }: { person: MemberDay }) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   const lasting = (seconds: number) => ({ time: format.duration(seconds * SECOND) });
   const { status, leave, lateSeconds, breakSeconds, pendingOvertimeSeconds } = person;
   const notes = [
-    leave && t(`leave.kinds.${leave}`),
+    leave && LEAVE_NAMES[leave][language],
     lateSeconds && t('attendance.lateBy', lasting(lateSeconds)),
     breakSeconds && t('attendance.unpaidBreak', lasting(breakSeconds)),
     pendingOvertimeSeconds && t('attendance.overtimeWaits', lasting(pendingOvertimeSeconds)),

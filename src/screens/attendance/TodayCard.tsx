@@ -19,7 +19,7 @@ function CrewClockRow() {
   const counts = { number: people.filter(({ shift }) => shift).length, total: people.length };
   return (
     <Row
-      icon="checkmark-done-circle-outline"
+      icon="people-circle-outline"
       title={t('attendance.crew.title')}
       detail={[people.length > 0 && t('attendance.crew.standing', counts)]}
       onPress={() => open('crewClock')}

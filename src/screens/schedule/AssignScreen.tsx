@@ -16,10 +16,10 @@ import { useGoBack, useOpen } from '@/hooks/navigation';
 import { type Clash, useAssign } from '@/hooks/schedule';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { WeekdaysField } from '@/screens/account/WeekdaysField';
 import { type ClashChoice, planForm } from '@domain/schedule';
 import type { Day } from '@domain/time';
 import { ClashSheet } from './ClashSheet';
-import { WeekdaysField } from './WeekdaysField';
 import { type Planning, WithWeek } from './WithWeek';
 
 function AssignForm({
@@ -77,7 +77,7 @@ function AssignForm({
       <Card>
         <DateField form={form} name="from" label={t('schedule.from')} />
         <DateField form={form} name="to" label={t('schedule.to')} />
-        <WeekdaysField form={form} />
+        <WeekdaysField form={form} name="weekdays" label={t('schedule.weekdays')} />
         <FieldPair>
           <DateField form={form} name="start" mode="time" label={t('schedule.start')} />
           <DateField form={form} name="end" mode="time" label={t('schedule.end')} />

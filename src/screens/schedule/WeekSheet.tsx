@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, ConfirmSheet, IconButton, Notice, Row, Sheet, Text } from '@/components/kit';
 import { type PersonWeek, useUnassign } from '@/hooks/schedule';
-import { useT } from '@/locales';
+import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { LEAVE_NAMES } from '@domain/leave';
 import { DayLabel } from './DayLabel';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 export function WeekSheet({ person, onAssign, onClose }: Props) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   const unassign = useUnassign();
   const [removing, setRemoving] = useState<PersonWeek['slots'][number]>();
 
@@ -24,7 +26,7 @@ export function WeekSheet({ person, onAssign, onClose }: Props) {
         <Notice
           title={t('attendance.status.leave')}
           text={person.leave
-            .map(({ day, kind }) => `${format.shortDay(day)} (${t(`leave.kinds.${kind}`)})`)
+            .map(({ day, kind }) => `${format.shortDay(day)} (${LEAVE_NAMES[kind][language]})`)
             .join(' · ')}
         />
       )}

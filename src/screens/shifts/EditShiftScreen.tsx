@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Loaded, Screen, Spinner } from '@/components/kit';
+import { Prefilled } from '@/components/kit/Prefilled';
 import { useEditShift } from '@/hooks/corrections';
 import { type Story, useShiftStory } from '@/hooks/shifts';
 import { useT } from '@/locales';
@@ -29,10 +29,9 @@ function EditForm({ story }: { story: Story }) {
 export function EditShiftScreen({ shiftId }: { shiftId: string }) {
   const t = useT();
   const { query, story } = useShiftStory(shiftId);
-  if (story && query.isFetchedAfterMount) return <EditForm story={story} />;
   return (
-    <Screen width="form" title={t('shifts.edit.title')}>
-      <Loaded query={query}>{() => <Spinner />}</Loaded>
-    </Screen>
+    <Prefilled title={t('shifts.edit.title')} query={query}>
+      {() => story && <EditForm story={story} />}
+    </Prefilled>
   );
 }

@@ -6,12 +6,11 @@ import {
   Row,
   SelectField,
   TextField,
-  toast,
   useForm,
 } from '@/components/kit';
 import { FieldPair } from '@/components/kit/FieldPair';
+import { useSaveAndLeave } from '@/components/save-and-leave';
 import { useShiftProjects } from '@/hooks/corrections';
-import { useGoBack } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { type ShiftForm, shiftForm } from '@domain/attendance';
@@ -29,17 +28,12 @@ const endedShiftForm = shiftForm.refine(({ end }) => end !== '', { path: ['end']
 
 export function ShiftFormScreen({ title, name, hasEnded, values, onSave }: Props) {
   const t = useT();
-  const goBack = useGoBack();
   const { zone } = useFormat();
   const projects = useShiftProjects();
   const form = useForm(
     hasEnded ? endedShiftForm : shiftForm,
     { ...values, reason: '' },
-    async (typed) => {
-      await onSave(typed);
-      toast(t('common.saved'));
-      goBack();
-    },
+    useSaveAndLeave(onSave),
   );
   const endsNextDay = useWatch({ control: form.control, name: 'endsNextDay' });
 

@@ -17,7 +17,7 @@ import { useMember } from '@/context/MemberProvider';
 import { hasBackgroundLocation } from '@/device/background-location';
 import { phoneMaker } from '@/device/battery';
 import { openSystemSettings } from '@/device/system-settings';
-import { useTrackingActions, useTrackingStatus } from '@/hooks/tracking';
+import { useNeedsExplanation, useTrackingActions, useTrackingStatus } from '@/hooks/tracking';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { theme } from '@/theme';
@@ -50,7 +50,8 @@ export function CheckUpScreen() {
   const { consent, company } = useMember();
   const status = useTrackingStatus();
   const actions = useTrackingActions();
-  const [sheet, setSheet] = useState<'explain' | 'withdraw'>();
+  const needsExplanation = useNeedsExplanation() || !consent?.granted;
+  const [sheet, setSheet] = useState<'explain' | 'takeOver' | 'withdraw'>();
   const close = () => setSheet(undefined);
   const checks = useChecks({
     consented: consent?.granted ?? false,
@@ -63,7 +64,10 @@ export function CheckUpScreen() {
         <TrackingRow />
       </List>
       {(status === 'elsewhere' || status === 'noPhone') && (
-        <Button label={t('tracking.checkUp.trackHere')} onPress={actions.trackHere} />
+        <Button
+          label={t('tracking.checkUp.trackHere')}
+          onPress={needsExplanation ? () => setSheet('takeOver') : actions.trackHere}
+        />
       )}
       {!hasBackgroundLocation && (
         <Notice tone="warning" text={t('tracking.checkUp.onlyWhileOpen')} />
@@ -112,10 +116,10 @@ export function CheckUpScreen() {
         </Card>
       )}
 
-      {sheet === 'explain' && (
+      {(sheet === 'explain' || sheet === 'takeOver') && (
         <TrackingExplanation
           declineLabel={t('tracking.consent.decline')}
-          onAnswered={close}
+          onAnswered={sheet === 'takeOver' ? () => actions.trackHere().then(close) : close}
           onClose={close}
         />
       )}
