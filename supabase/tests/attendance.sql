@@ -35,7 +35,7 @@ select edit_shift(gen_random_uuid(), pg_temp.id('manager shift'), 'why', private
 reset role;
 insert into shift_claims (shift_id, company_id, member_id, clock_out_at)
 values (pg_temp.id('manager shift'), pg_temp.id('ours'), pg_temp.id('manager'), now());
-update members set permissions = '{crewClock,schedule}' where id = pg_temp.id('former');
+update members set permissions = '{crewClock}' where id = pg_temp.id('former');
 
 select pg_temp.act_as('worker');
 select throws_ok(call, 'P0001', 'forbidden', 'a worker may not ' || call) from pg_temp.team_calls() call;

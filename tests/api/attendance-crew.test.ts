@@ -83,5 +83,7 @@ test("the worker's own clock-out stands, and a later one is kept as a claim", as
 });
 
 test('nobody passes their own shift off as having no phone', async () => {
-  await expect(clockIn(foreman, now, { p_tracking: 'noPhone' })).rejects.toThrow('invalid');
+  await expect(clockIn(foreman, now, { p_tracking: 'noPhone' })).rejects.toThrow(
+    'own_shift_has_a_phone',
+  );
 });
