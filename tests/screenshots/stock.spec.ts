@@ -53,17 +53,24 @@ for (const language of ['id', 'en']) {
       );
       await shoot(newcomer, 'long-list', '/stock');
       await shoot(newcomer, 'long-product', `/stock/products/${id}`);
-      await shoot(newcomer, 'usage', `/stock/usage?productId=${id}`);
-      await newcomer.context().setOffline(true);
-      await newcomer.getByRole('textbox').first().fill('2.000.000');
-      await button(newcomer, SAVE).click();
-      await button(newcomer, /^1 (unsent|belum terkirim)/).click();
-      await newcomer.context().setOffline(false);
-      await button(newcomer, /^(Edit|Ubah)$/).waitFor();
-      await newcomer.waitForTimeout(3000);
-      await shoot(newcomer, 'refused');
-      await button(newcomer, /^(Edit|Ubah)$/).click();
-      await shoot(newcomer, 'refused-edit');
+
+      const user = await open(company.worker, options);
+      await user.goto('/stock');
+      await button(user, /^Semen/).click();
+      await button(user, /^(Record usage|Catat pemakaian)$/)
+        .last()
+        .click();
+      await shoot(user, 'usage');
+      await user.context().setOffline(true);
+      await user.getByRole('textbox').first().fill('2.000.000');
+      await button(user, SAVE).click();
+      await button(user, /Waiting|Menunggu/).click();
+      await user.context().setOffline(false);
+      await button(user, /^(Edit|Ubah)$/).waitFor();
+      await user.waitForTimeout(3000);
+      await shoot(user, 'refused');
+      await button(user, /^(Edit|Ubah)$/).click();
+      await shoot(user, 'refused-edit');
     });
   }
 }

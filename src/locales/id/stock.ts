@@ -44,7 +44,7 @@ export const stock = {
   types: {
     in: 'Stok masuk',
     out: 'Stok keluar',
-    transfer: 'Pindah gudang',
+    transfer: 'Pindah',
     adjust: 'Stok opname',
     usage: 'Pemakaian',
   },
@@ -98,7 +98,7 @@ export const stock = {
   form: {
     edit: 'Ubah produk',
     name: 'Nama produk',
-    skuHint: 'Kode singkat buatan Anda, misalnya SMN-50.',
+    skuHint: 'Kode singkat Anda, misalnya SMN-50.',
     barcode: 'Barcode atau kode QR (opsional)',
     unitHint: 'Misalnya sak, kg, m³, atau batang.',
     unitEditHint: 'Mengubah satuan tidak mengonversi jumlah stok.',

@@ -55,6 +55,7 @@ function MovementForm({ title, types, catalogue, ...start }: Props & { catalogue
   const save = useSaveMovement(start.taskId);
   const [firstType = 'usage'] = types;
   const likelyProject = useActiveShift()?.project ?? sole(catalogue.projects);
+  // A delivery must not start out in the shed that a project last drew from.
   const projectId = firstType === 'usage' ? (start.projectId ?? likelyProject?.id) : undefined;
 
   const form = useForm(

@@ -32,10 +32,12 @@ export function ProductRow({ product, warehouseId, onPress }: Props) {
   return (
     <Row
       title={name}
-      detail={[sku, ...places].join('\n')}
+      detail={[sku, ...places].join(places.length > 1 ? '\n' : ' · ')}
       trailing={
         <Stack gap={0.5} style={styles.figures}>
-          <Text kind="strong">{quantityText(here?.qty ?? onHand, unit)}</Text>
+          <Text kind="strong" style={styles.quantity}>
+            {quantityText(here?.qty ?? onHand)} <Text kind="hint">{unit}</Text>
+          </Text>
           <StockBadge product={product} />
         </Stack>
       }
@@ -44,4 +46,7 @@ export function ProductRow({ product, warehouseId, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', maxWidth: '45%' },
+  quantity: { maxWidth: '100%', textAlign: 'right' },
+});
