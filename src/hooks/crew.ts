@@ -11,7 +11,7 @@ import type { Fix } from '@domain/tracking/fix';
 import { useUserId } from './clock';
 import { useRead } from './data';
 import { type Queued, useUnsent } from './outbox';
-import { useNow } from './time';
+import { useNow, useToday } from './time';
 
 export type { CrewPerson };
 
@@ -23,15 +23,17 @@ export function useCrew() {
   const { data } = query;
   const unsent = useUnsent();
   const now = useNow(MINUTE);
+  const today = useToday();
 
   const people = useMemo(
     () =>
       (data ? crewAfter(data, unsent).people : []).map(({ shift, ...person }) => ({
         ...person,
         project: data?.projects.find(({ id }) => id === person.projectId)?.name,
+        isAway: !shift && person.awayUntil !== null && person.awayUntil >= today,
         shift: shift && now < shift.clockInAt + SHIFT_LIMIT ? shift : null,
       })),
-    [data, unsent, now],
+    [data, unsent, now, today],
   );
   return { query, people, projects: data?.projects ?? [] };
 }

@@ -80,19 +80,22 @@ const monthRecap = z.array(
     id: z.string(),
     name: z.string(),
     needsReview: z.boolean(),
-    days: z.array(z.tuple([z.number(), attendanceStatus, z.number(), z.number()])),
+    days: z.array(z.number()),
+    statuses: z.array(attendanceStatus),
+    worked: z.array(z.number()),
+    overtime: z.array(z.number()),
   }),
 );
 
 export async function fetchMonthRecap(companyId: string, month: Day) {
   const people = await rpc('month_recap', { p_company: companyId, p_month: month }, monthRecap);
-  return people.map((person) => ({
+  return people.map(({ days, statuses, worked, overtime, ...person }) => ({
     ...person,
-    days: person.days.map(([dayOfMonth, status, worked, overtime]) => ({
+    days: days.map((dayOfMonth, index) => ({
       dayOfMonth,
-      status,
-      worked: worked * SECOND,
-      overtime: overtime * SECOND,
+      status: statuses[index]!,
+      worked: worked[index]! * SECOND,
+      overtime: overtime[index]! * SECOND,
     })),
   }));
 }

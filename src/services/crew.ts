@@ -7,15 +7,18 @@ const maybeText = z.string().nullable();
 
 const crewList = z.object({
   projects: z.array(projectPlace),
-  people: z.array(z.tuple([z.string(), z.string(), maybeText, maybeText, z.number().nullable()])),
+  people: z.array(
+    z.tuple([z.string(), z.string(), maybeText, maybeText, z.number().nullable(), maybeText]),
+  ),
 });
 
 export async function fetchCrew(companyId: string) {
   const { projects, people } = await rpc('crew_list', { p_company: companyId }, crewList);
   return {
     projects,
-    people: people.map(([id, name, projectId, shiftId, clockInAt]) => ({
+    people: people.map(([id, name, projectId, shiftId, clockInAt, awayUntil]) => ({
       id,
+      awayUntil,
       name,
       projectId,
       shift: shiftId && clockInAt ? { id: shiftId, clockInAt } : null,

@@ -48,6 +48,19 @@ begin
   return (select timezone from public.companies where id = company);
 end $$;
 
+create function private.tell_of_new_schedule(people uuid[], first_day date, last_day date) returns void
+language plpgsql set search_path = '' as $$
+declare
+  dates text := concat_ws('–', to_char(nullif(first_day, last_day), 'DD/MM'), to_char(last_day, 'DD/MM/YYYY'));
+begin
+  perform private.notify(
+    m.id, private.in_words('Your schedule changed', 'Jadwal Anda berubah'),
+    private.in_words(dates || '. Home shows your coming days.', dates || '. Lihat jadwal berikutnya di Beranda.')
+  )
+  from public.members m join public.companies c on c.id = m.company_id
+  where m.id = any (people) and m.user_id <> auth.uid() and last_day >= private.local_date(now(), c.timezone);
+end $$;
+
 create function private.is_on_leave(member uuid, day date) returns boolean
 language sql stable
 return exists (
@@ -74,6 +87,7 @@ declare
   zone public.timezone := private.begin_planning(p_company);
   people uuid[] := array(select distinct jsonb_array_elements_text(p_members));
   days date[] := array(select distinct jsonb_array_elements_text(p_days));
+  changed uuid[];
   outcome json;
 begin
   if cardinality(days) > 62 then
@@ -113,13 +127,17 @@ begin
   added as (
     insert into public.assignments (company_id, member_id, project_id, work_date, starts_at, ends_at)
     select p_company, member, p_project, day, starts_at, ends_at from chosen
+    returning member_id
   )
-  select json_build_object('clashes', coalesce(json_agg(clash order by lower(clash.name)), '[]')) into outcome
+  select json_build_object('clashes', coalesce(json_agg(clash order by lower(clash.name)), '[]')),
+    array(select distinct member_id from added)
+  into outcome, changed
   from (
     select m.id, m.name, array_agg(day order by day) as days, bool_or(is_away) as "isAway",
       bool_or(overlapped is not null) as "isBooked"
     from undecided join public.members m on m.id = member group by m.id
   ) clash;
+  perform private.tell_of_new_schedule(changed, min(day), max(day)) from unnest(days) day;
   return outcome;
 end $$;
 
@@ -130,6 +148,7 @@ language plpgsql security definer set search_path = '' set jit = off as $$
 declare
   today date := private.local_date(now(), private.begin_planning(p_company));
   week constant interval := '168h';
+  changed uuid[];
   outcome json;
 begin
   with source as (
@@ -143,10 +162,13 @@ begin
     join public.projects p on p.id = a.project_id and p.status <> 'done'
     where a.work_date + 7 >= today and not private.is_on_leave(a.member_id, a.work_date + 7)
       and not exists (select from private.assignments_during(a.member_id, a.starts_at + week, a.ends_at + week))
-    returning id
+    returning member_id
   )
-  select json_build_object('added', count(*), 'skipped', (select count(*) from source) - count(*)) into outcome
+  select json_build_object('added', count(*), 'skipped', (select count(*) from source) - count(*)),
+    array_agg(distinct member_id)
+  into outcome, changed
   from added;
+  perform private.tell_of_new_schedule(changed, greatest(p_from, today), p_from + 6);
   return outcome;
 end $$;
 
@@ -156,12 +178,22 @@ create function public.unassign(
   p_project uuid default null, p_starts_at bigint default null, p_ends_at bigint default null
 ) returns json
 language plpgsql security definer set search_path = '' as $$
+declare
+  changed uuid[];
 begin
   perform private.begin_planning(p_company);
-  delete from public.assignments
-  where company_id = p_company and work_date between p_from and p_to
-    and member_id in (select jsonb_array_elements_text(p_members)::uuid)
-    and (p_project is null or (project_id, private.ms(starts_at), private.ms(ends_at)) = (p_project, p_starts_at, p_ends_at));
+  with removed as (
+    delete from public.assignments
+    where company_id = p_company and work_date between p_from and p_to
+      and member_id in (select jsonb_array_elements_text(p_members)::uuid)
+      and (
+        p_project is null
+        or (project_id, private.ms(starts_at), private.ms(ends_at)) = (p_project, p_starts_at, p_ends_at)
+      )
+    returning member_id
+  )
+  select array_agg(distinct member_id) into changed from removed;
+  perform private.tell_of_new_schedule(changed, p_from, p_to);
   return 'true';
 end $$;
 

@@ -1,10 +1,11 @@
--- A foreman clocks workers. Somebody who keeps the attendance clocks anybody. Neither clocks themselves.
+-- A foreman clocks workers, and one who keeps the attendance clocks managers too. Never themselves.
 create function private.is_in_crew(foreman public.members, person public.members) returns boolean
 language sql immutable
 return person.company_id = foreman.company_id and person.id <> foreman.id
-  and (person.role = 'worker' or 'attendance' = any (foreman.permissions));
+  and (person.role = 'worker' or person.role = 'manager' and 'attendance' = any (foreman.permissions));
 
--- Each person is [id, name, project, active shift, its clock-in]. It holds nobody's position.
+-- Each person is [id, name, project, active shift, its clock-in, last day of today's leave]. It holds
+-- nobody's position.
 create function public.crew_list(p_company uuid) returns json
 language plpgsql stable security definer set search_path = '' as $$
 declare
@@ -14,7 +15,7 @@ begin
   return json_build_object(
     'people', (
       select coalesce(json_agg(json_build_array(
-        m.id, m.name, coalesce(s.project_id, planned.project_id), s.id, private.ms(s.clock_in_at)
+        m.id, m.name, coalesce(s.project_id, planned.project_id), s.id, private.ms(s.clock_in_at), away.to_date
       ) order by lower(m.name)), '[]')
       from public.members m
       left join private.shifts_now s on s.member_id = m.id and s.company_id = p_company
@@ -24,6 +25,8 @@ begin
         where company_id = p_company and work_date between today - 1 and today + 1 and ends_at > now()
         order by member_id, starts_at
       ) planned on planned.member_id = m.id
+      left join public.leave_requests away on away.member_id = m.id and away.company_id = p_company
+        and away.status = 'approved' and today between away.from_date and away.to_date
       where m.company_id = p_company and m.active and private.is_in_crew(me, m)
     ),
     'projects', (

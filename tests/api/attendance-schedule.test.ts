@@ -34,6 +34,9 @@ test('many people get many nights in one go, once even if it is sent twice', asy
   const answers = await Promise.all([1, 2].map(() => assign([0, 1], '22:00', '06:00', crew)));
   expect(answers).toEqual([{ clashes: [] }, { clashes: [] }]);
   expect(await starts()).toEqual([22, 22, 46, 46]);
+  expect(
+    await sql('select member_id from notifications where company_id = $1', company.id),
+  ).toEqual([{ member_id: worker.id }]);
   expect((await slots())[0][3]).toBe(Date.parse(`${day(1)}T06:00+09:00`));
 });
 

@@ -154,6 +154,8 @@ test('the month recap is complete past 1,000 rows', async () => {
     p_company: company.id,
     p_month: '2026-03-15',
   });
-  const days = recap.flatMap((person) => person.days.map(([, ...facts]) => facts));
+  const days = recap.flatMap((person) =>
+    person.statuses.map((status, index) => [status, person.worked[index], person.overtime[index]]),
+  );
   expect(days).toEqual(Array(40 * 31).fill(['present', 9 * 3600, 3600]));
 });

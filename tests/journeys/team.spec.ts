@@ -47,6 +47,7 @@ test('a manager plans next week, settles a clash and copies it, and the worker s
   await button(manager, 'Save').click();
   await button(manager, 'Save with the clashes').click();
   await expect(checkbox(manager, 'Clashes 1')).toBeVisible();
+  await manager.mouse.move(0, 0);
   await expectAccessible(manager);
   await button(manager, /^Wagiman Clash/).click();
   await button(manager, /^Remove Ruko Cibubur on Tue/).click();
@@ -196,7 +197,7 @@ test('a foreman clocks the crew in offline, one refusal loses nobody, and a work
   await expect(checkbox(foreman, 'On shift 3')).toBeVisible();
 
   await foreman.context().setOffline(false);
-  await expect(button(foreman, /Agus Hidayat.*already on shift/)).toBeVisible();
+  await expect(text(foreman, /Agus Hidayat.*already on shift/)).toBeVisible();
   await expect
     .poll(() => shiftsOf(labourer))
     .toMatchObject([{ opened_by: eko.id, project_id: company.project.id }]);

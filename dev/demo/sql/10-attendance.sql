@@ -9,6 +9,11 @@ with clocked as (
 unseen as (delete from public.live_positions where shift_id in (select id from clocked))
 delete from public.location_pings where shift_id in (select id from clocked);
 
+-- Asep was held up in traffic.
+update public.shifts
+set clock_in_at = scheduled_start + interval '24 min', clock_in_received_at = scheduled_start + interval '24 min'
+where member_id = pg_temp.id('asep') and status = 'active';
+
 create temp table last_shifts as
 select distinct on (key) key, s.id, s as was
 from people join public.shifts s on s.member_id = pg_temp.id(key), day_plan

@@ -17,8 +17,8 @@ export const attendance = {
   needsReview: 'to review',
   hours: 'Hours worked',
   openTasks: 'Open tasks',
-  unpaidBreak: '{{time}} unpaid break',
-  overtimeWaits: '{{time}} of overtime waits for review',
+  unpaidBreak: 'Unpaid break',
+  overtimeWaits: 'Overtime to review',
   seeOnMap: 'See it on the map',
   noShift: 'No shift on this day',
   noShiftHelp: 'If they worked but could not clock in, add the shift for them.',
@@ -73,6 +73,7 @@ export const attendance = {
       empty: 'Nobody is on shift',
       unsent: 'Crew clock-out',
     },
+    chooseNone: 'Choose none',
   },
   refusals: {
     crew_already_in: 'This person was already on shift.',

@@ -17,8 +17,8 @@ export const attendance = {
   needsReview: 'perlu ditinjau',
   hours: 'Jam kerja',
   openTasks: 'Tugas terbuka',
-  unpaidBreak: 'istirahat tak dibayar {{time}}',
-  overtimeWaits: 'lembur {{time}} menunggu tinjauan',
+  unpaidBreak: 'Istirahat tak dibayar',
+  overtimeWaits: 'Lembur perlu ditinjau',
   seeOnMap: 'Lihat di peta',
   noShift: 'Tidak ada shift',
   noShiftHelp: 'Jika ia bekerja tetapi tidak bisa absen, tambahkan shiftnya.',
@@ -46,7 +46,7 @@ export const attendance = {
     name: 'Nama',
     status: 'Status',
     overtimeHours: 'Jam lembur',
-    empty: 'Belum ada kehadiran bulan ini',
+    empty: 'Belum ada kehadiran',
     emptyHelp: 'Rekap terisi saat anggota mulai absen.',
   },
   crew: {
@@ -58,7 +58,7 @@ export const attendance = {
     in: {
       tab: 'Belum masuk',
       action: 'Absen masuk ({{number}})',
-      title: 'Absenkan masuk sekarang?',
+      title: 'Absenkan masuk?',
       confirm: 'Ya, absenkan masuk',
       done: '{{number}} orang diabsenkan masuk',
       empty: 'Semua sudah masuk',
@@ -67,12 +67,13 @@ export const attendance = {
     out: {
       tab: 'Bekerja',
       action: 'Absen pulang ({{number}})',
-      title: 'Absenkan pulang sekarang?',
+      title: 'Absenkan pulang?',
       confirm: 'Ya, absenkan pulang',
       done: '{{number}} orang diabsenkan pulang',
       empty: 'Belum ada yang bekerja',
       unsent: 'Absen pulang regu',
     },
+    chooseNone: 'Batal pilih',
   },
   refusals: {
     crew_already_in: 'Orang ini sudah absen masuk.',

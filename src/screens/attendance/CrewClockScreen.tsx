@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  Avatar,
   Button,
   Chip,
   Chips,
@@ -57,7 +58,8 @@ export function CrewClockScreen() {
     matchesSearch(search, name, project),
   );
   const chosen = waiting[direction].filter(({ id }) => ids.includes(id));
-  const unchosen = shown.map(({ id }) => id).filter((id) => !ids.includes(id));
+  // Somebody on leave is never swept in with the rest, as a shift would pay their day.
+  const unchosen = shown.flatMap(({ id, isAway }) => (isAway || ids.includes(id) ? [] : [id]));
 
   const sheet = {
     people: chosen,
@@ -97,11 +99,15 @@ export function CrewClockScreen() {
           </>
         }
         items={shown}
-        row={({ id, name, project, shift }) => (
+        row={({ id, name, project, shift, isAway }) => (
           <Row
             several
+            leading={<Avatar name={name} solid={ids.includes(id)} />}
             title={name}
-            detail={[shift && t('clock.inAt', { time: format.time(shift.clockInAt) }), project]}
+            detail={[
+              shift && t('clock.inAt', { time: format.time(shift.clockInAt) }),
+              isAway ? t('attendance.status.leave') : project,
+            ]}
             chosen={ids.includes(id)}
             onPress={() =>
               setIds(ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id])
@@ -126,7 +132,8 @@ export function CrewClockScreen() {
               <Button
                 compact
                 look="outline"
-                label={t(unchosen.length > 0 ? 'common.chooseAll' : 'common.clear')}
+                label={t(unchosen.length > 0 ? 'common.chooseAll' : 'attendance.crew.chooseNone')}
+                disabled={unchosen.length + chosen.length === 0}
                 onPress={() => setIds(unchosen.length > 0 ? [...ids, ...unchosen] : [])}
               />
               <Fill>

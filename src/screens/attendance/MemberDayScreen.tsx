@@ -4,6 +4,7 @@ import {
   Card,
   Divider,
   Empty,
+  Fact,
   Figures,
   Fill,
   Inline,
@@ -31,14 +32,13 @@ function DaySummary({ person }: { person: MemberDay }) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
-  const lasting = (seconds: number) => ({ time: format.duration(seconds * SECOND) });
+  const lasting = (seconds: number) => (seconds > 0 ? format.duration(seconds * SECOND) : '–');
   const { status, leave, lateSeconds, breakSeconds, pendingOvertimeSeconds } = person;
   const notes = [
-    leave && LEAVE_NAMES[leave][language],
-    lateSeconds && t('attendance.lateBy', lasting(lateSeconds)),
-    breakSeconds && t('attendance.unpaidBreak', lasting(breakSeconds)),
-    pendingOvertimeSeconds && t('attendance.overtimeWaits', lasting(pendingOvertimeSeconds)),
-  ].filter(Boolean);
+    { label: t('attendance.status.late'), seconds: lateSeconds ?? 0 },
+    { label: t('attendance.unpaidBreak'), seconds: breakSeconds },
+    { label: t('attendance.overtimeWaits'), seconds: pendingOvertimeSeconds },
+  ].filter(({ seconds }) => seconds > 0);
 
   return (
     <Card gap={1.5}>
@@ -56,16 +56,15 @@ function DaySummary({ person }: { person: MemberDay }) {
       <Divider />
       <Figures
         figures={[
-          { label: t('attendance.hours'), value: lasting(person.closedSeconds).time },
-          { label: t('clock.overtime'), value: lasting(person.overtimeSeconds).time },
+          { label: t('attendance.hours'), value: lasting(person.closedSeconds) },
+          { label: t('clock.overtime'), value: lasting(person.overtimeSeconds) },
           { label: t('attendance.openTasks'), value: person.openTasks },
         ]}
       />
-      {notes.length > 0 && (
-        <Text kind="hint" center>
-          {notes.join(' · ')}
-        </Text>
-      )}
+      {leave && <Fact label={t('leave.kind')} value={LEAVE_NAMES[leave][language]} />}
+      {notes.map(({ label, seconds }) => (
+        <Fact key={label} label={label} value={lasting(seconds)} />
+      ))}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figures, Inline, Sheet, Text, Touch, useIsDesk } from '@/components/kit';
 import type { PersonMonth } from '@/hooks/attendance';
 import { useOpen } from '@/hooks/navigation';
+import { useToday } from '@/hooks/time';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { theme } from '@/theme';
@@ -26,7 +27,7 @@ function useMarks(person: PersonMonth, days: Day[]) {
 export function MonthStrip({ person, days }: { person: PersonMonth; days: Day[] }) {
   const isDesk = useIsDesk();
   return (
-    <Inline aria-hidden gap={0.25}>
+    <Inline gap={0.25}>
       {useMarks(person, days).map(({ day, status, letter, fill, text }, index) =>
         isDesk ? (
           <View key={day} style={[styles.mark, { backgroundColor: fill }]}>
@@ -67,6 +68,7 @@ export function MonthSheet({ person, month, onClose }: SheetProps) {
   const t = useT();
   const open = useOpen();
   const format = useFormat();
+  const today = useToday();
   const marks = useMarks(person, daysIn(month));
 
   return (
@@ -89,6 +91,7 @@ export function MonthSheet({ person, month, onClose }: SheetProps) {
           <Touch
             key={day}
             aria-label={`${format.shortDay(day)}: ${t(`attendance.status.${status}`)}`}
+            disabled={day > today}
             style={[styles.cell, styles.day]}
             onPress={() => {
               onClose();

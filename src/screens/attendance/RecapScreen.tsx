@@ -5,20 +5,18 @@ import {
   Figures,
   ListScreen,
   matchesSearch,
-  Row,
   SearchField,
   Stepper,
   Text,
-  Touch,
   useIsDesk,
 } from '@/components/kit';
+import { StripRow } from '@/components/kit/StripRow';
 import { useMember } from '@/context/MemberProvider';
 import { shareWorkbook } from '@/device/workbook';
 import { type PersonMonth, useMonthRecap } from '@/hooks/attendance';
 import { useToday } from '@/hooks/time';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
-import { theme } from '@/theme';
 import { type Day, daysIn, monthOf } from '@domain/time';
 import { MonthSheet, MonthStrip } from './MonthMarks';
 import { legendOf, recapSheets } from './recap-sheets';
@@ -36,25 +34,25 @@ function RecapRow({
   const t = useT();
   const format = useFormat();
   return (
-    <Touch onPress={onPress} style={{ paddingBottom: theme.space(1.5) }}>
-      <Row
-        title={person.name}
-        badge={
-          <Text kind="label" style={{ flexShrink: 0 }}>
-            {format.duration(person.worked)}
-          </Text>
-        }
-        detail={[
-          ...COUNTED.map(
-            (status) =>
-              person[status] > 0 &&
-              `${person[status]} ${t(`attendance.status.${status}`).toLowerCase()}`,
-          ),
-          person.needsReview && t('attendance.needsReview'),
-        ]}
-      />
+    <StripRow
+      onPress={onPress}
+      title={person.name}
+      badge={
+        <Text kind="label" style={{ flexShrink: 0 }}>
+          {format.duration(person.worked)}
+        </Text>
+      }
+      detail={[
+        ...COUNTED.map(
+          (status) =>
+            person[status] > 0 &&
+            `${person[status]} ${t(`attendance.status.${status}`).toLowerCase()}`,
+        ),
+        person.needsReview && t('attendance.needsReview'),
+      ]}
+    >
       <MonthStrip person={person} days={days} />
-    </Touch>
+    </StripRow>
   );
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, Inline, Row, Text, Touch, useIsDesk } from '@/components/kit';
+import { Badge, Inline, Text, useIsDesk } from '@/components/kit';
+import { StripRow } from '@/components/kit/StripRow';
 import type { PersonWeek } from '@/hooks/schedule';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
@@ -76,40 +77,31 @@ export function WeekRow({
   const isDesk = useIsDesk();
   const projects = [...new Set(person.slots.map(({ project }) => project))];
   return (
-    <Touch onPress={onPress} style={isDesk && styles.wideRow}>
-      <View style={isDesk && styles.name}>
-        <Row
-          title={person.name}
-          badge={person.hasClash && <Badge tone="bad" label={t('schedule.clash.label')} />}
-          detail={
-            person.days > 0
-              ? [
-                  t('schedule.days', { count: person.days }),
-                  format.duration(person.load),
-                  !isDesk && projects.join(', '),
-                ]
-              : t('clock.unscheduled')
-          }
-        />
-      </View>
-      <Inline
-        aria-hidden
-        gap={isDesk ? 0.5 : 0.25}
-        style={[styles.week, isDesk && styles.wideWeek]}
-      >
+    <StripRow
+      onPress={onPress}
+      title={person.name}
+      badge={person.hasClash && <Badge tone="bad" label={t('schedule.clash.label')} />}
+      detail={
+        person.days > 0
+          ? [
+              t('schedule.days', { count: person.days }),
+              format.duration(person.load),
+              !isDesk && projects.join(', '),
+            ]
+          : t('clock.unscheduled')
+      }
+    >
+      <Inline gap={isDesk ? 0.5 : 0.25} style={styles.week}>
         {days.map((day) => (
           <DayCell key={day} person={person} day={day} />
         ))}
       </Inline>
-    </Touch>
+    </StripRow>
   );
 }
 
 const styles = StyleSheet.create({
-  wideRow: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1.5) },
-  name: { width: 210 },
-  week: { alignItems: 'stretch', paddingBottom: theme.space(1.5) },
-  wideWeek: { flex: 1, paddingTop: theme.space(1), paddingBottom: theme.space(1) },
+  week: { alignItems: 'stretch' },
   cell: {
     flex: 1,
     alignItems: 'center',

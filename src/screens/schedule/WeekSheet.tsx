@@ -24,10 +24,10 @@ export function WeekSheet({ person, onAssign, onClose }: Props) {
     <Sheet title={person.name} onClose={onClose}>
       {person.leave.length > 0 && (
         <Notice
-          title={t('attendance.status.leave')}
-          text={person.leave
-            .map(({ day, kind }) => `${format.shortDay(day)} (${LEAVE_NAMES[kind][language]})`)
-            .join(' · ')}
+          title={[...new Set(person.leave.map(({ kind }) => LEAVE_NAMES[kind][language]))].join(
+            ', ',
+          )}
+          text={person.leave.map(({ day }) => format.shortDay(day)).join(' · ')}
         />
       )}
       <View>

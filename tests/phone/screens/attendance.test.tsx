@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { dayOf, HOUR } from '@domain/time';
+import { dayAfter, dayOf, HOUR } from '@domain/time';
 import {
   addLabourer,
   addMissedShift,
@@ -95,11 +95,13 @@ test('a manager plans around leave, copies the week and clears it', async () => 
   await see('Free 3');
 });
 
-test('a foreman clocks a labourer in and out with no signal', async () => {
+test('a foreman clocks all who are not on leave in and out, with no signal', async () => {
   const labourer = await addLabourer(company, 'Wagiman');
+  const today = dayOf(Date.now(), 'WITA');
+  await grantLeave(company, await addLabourer(company, 'Joko'), today, dayAfter(today, 1));
   await makeForeman(company.worker);
   await install(company.worker);
-  await see('0 of 1 are in');
+  await see('0 of 2 are in');
   setNetwork('offline');
 
   await tap(/^Crew clock/);
@@ -110,7 +112,7 @@ test('a foreman clocks a labourer in and out with no signal', async () => {
   await tap('Choose all');
   await tap('Clock out (1)');
   await tap('Yes, clock them out');
-  await see('Not in 1');
+  await see('Not in 2');
 
   setNetwork('online');
   await waitFor(async () =>
