@@ -3,6 +3,7 @@ import { dayAfter, dayOf, HOUR } from '@domain/time';
 import { addMember, newCompany, sql } from '../support/company';
 import { SITE } from '../support/places';
 import { addNote, projectDetail, saveProject, saveTask, setStatus } from '../support/projects';
+import { openStock } from '../support/stock';
 
 let company, worker, manager, project;
 beforeEach(async () => {
@@ -78,6 +79,23 @@ test('progress is done weight over all weight, 0 with no tasks, and 100 only whe
   expect((await progress()).percent).toBe(99);
   await setStatus(worker, light, 'done');
   expect((await progress()).percent).toBe(100);
+});
+
+test('material used on a task adds to the project’s cost, and keeps the task from being deleted', async () => {
+  const stock = await openStock(company);
+  const p_task = await saveTask(company);
+  await stock.recordUsage(await stock.saveProduct({ p_unit_cost: 100 }, '559.8327'), '470.84', {
+    p_task,
+  });
+  const { cost } = await projectDetail(manager, project);
+  expect(cost.total).toBe(47_084);
+  expect(cost.parts).toContainEqual({ part: 'materials', amount: 47_084 });
+  expect(
+    await worker.call('task_detail', { p_company: company.id, p_task, p_most: 1 }),
+  ).toMatchObject({ usage: [{ qty: '470.84', cost: null }] });
+  await expect(
+    manager.call('delete_task', { p_company: company.id, p_id: p_task }),
+  ).rejects.toThrow('task_in_use');
 });
 
 test('a status that waited for signal counts, unless somebody else changed it since', async () => {

@@ -11,7 +11,7 @@ const sizeText = (bytes: number) =>
 interface Props {
   file: FileFacts;
   detail?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function DocumentRow({ file: { name, sizeBytes }, detail, children }: Props) {

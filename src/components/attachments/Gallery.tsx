@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, ConfirmSheet, Divider, IconButton, Inline, Stepper } from '@/components/kit';
+import {
+  Badge,
+  ConfirmSheet,
+  Divider,
+  IconButton,
+  Inline,
+  Stepper,
+  toast,
+  Touch,
+} from '@/components/kit';
 import {
   openDocument,
   type QueuedFile,
@@ -9,7 +18,7 @@ import {
   useRemoveAttachment,
   useUploadShare,
 } from '@/hooks/attachments';
-import { useT } from '@/locales';
+import { describeError, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { theme } from '@/theme';
 import type { Attachment } from '@domain/attachments';
@@ -23,6 +32,28 @@ function UploadBadge({ file }: { file: QueuedFile }) {
   if (file.refusal) return <Badge tone="bad" label={t('outbox.refused')} />;
   if (share === undefined) return <Badge tone="warning" label={t('outbox.waiting')} />;
   return <Badge icon="cloud-upload-outline" label={`${Math.floor(share * 100)}%`} />;
+}
+
+function StoredDocument({ file, detail }: { file: Attachment; detail: string }) {
+  const t = useT();
+  const [isOpening, setOpening] = useState(false);
+
+  async function open() {
+    setOpening(true);
+    await openDocument(file).catch((error) => toast(describeError(t, error), 'error'));
+    setOpening(false);
+  }
+
+  return (
+    <Touch
+      aria-label={t('attachments.open', { name: file.name })}
+      disabled={isOpening}
+      onPress={open}
+      style={{ flex: 1 }}
+    >
+      <DocumentRow file={file} detail={detail} />
+    </Touch>
+  );
 }
 
 function RemoveButton({ file }: { file: Attachment }) {
@@ -92,20 +123,16 @@ export function Gallery({ files, mayRemove }: Props) {
       {documents.map((file, index) => (
         <View key={file.id}>
           {index > 0 && <Divider />}
-          <DocumentRow file={file} detail={origin(file)}>
-            {'uri' in file ? (
+          {'uri' in file ? (
+            <DocumentRow file={file}>
               <UploadBadge file={file} />
-            ) : (
-              <Inline gap={0}>
-                {removal(file)}
-                <IconButton
-                  icon="download-outline"
-                  label={t('attachments.open', { name: file.name })}
-                  onPress={() => openDocument(file)}
-                />
-              </Inline>
-            )}
-          </DocumentRow>
+            </DocumentRow>
+          ) : (
+            <Inline gap={0}>
+              <StoredDocument file={file} detail={origin(file)} />
+              {removal(file)}
+            </Inline>
+          )}
         </View>
       ))}
       {viewed && (

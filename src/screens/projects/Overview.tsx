@@ -1,4 +1,4 @@
-import { Card, Fill, Inline, Text } from '@/components/kit';
+import { Card, Divider, Fact, Fill, Inline, Text } from '@/components/kit';
 import type { ProjectDetail } from '@/hooks/projects';
 import { useT } from '@/locales';
 import { CostCard } from './CostCard';
@@ -19,6 +19,12 @@ export function Overview({ project: { card, cost, site, team } }: { project: Pro
           <ProjectBadge status={card.status} />
         </Inline>
         <Progress {...card.progress} />
+        {card.client && (
+          <>
+            <Divider />
+            <Fact label={t('projects.client')} value={card.client} />
+          </>
+        )}
       </Card>
       {cost && <CostCard {...cost} />}
       {site && <SitePreview site={site} />}

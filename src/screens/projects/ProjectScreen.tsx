@@ -23,9 +23,9 @@ const SECTIONS = {
   overview: Overview,
   tasks: Tasks,
   reports: Reports,
+  materials: Materials,
   photos: Photos,
   documents: Documents,
-  materials: Materials,
 };
 
 type SectionName = keyof typeof SECTIONS;
@@ -92,13 +92,12 @@ export function ProjectScreen({ projectId }: { projectId: string }) {
   return (
     <Screen
       title={query.data?.card.name ?? t('projects.one')}
-      subtitle={query.data?.card.client ?? undefined}
       width="columns"
       query={query}
       actions={
         manages && (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('projects.edit')}
             onPress={() => open('editProject', { projectId })}
           />

@@ -64,7 +64,7 @@ export function TaskCard({ task, maySetStatus }: KnownTask) {
           {manages && (
             <>
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 label={t('projects.task.edit')}
                 onPress={() => open('editTask', { taskId: task.id })}
               />

@@ -1,10 +1,12 @@
+import type { Queued } from '@/hooks/outbox';
 import { ReportEditor } from '@/screens/projects/ReportEditor';
 import type { Looks } from './look';
 
 const EXCERPT = 80;
 
-const opening = ({ payload: { text } }: { payload: { text: string } }) =>
-  text.length > EXCERPT ? `${[...text].slice(0, EXCERPT).join('')}…` : text;
+/** A refused one is shown whole, as this may be the last place where it can be read. */
+const opening = ({ payload: { text }, refusal }: Queued<'report' | 'taskNote'>) =>
+  !refusal && text.length > EXCERPT ? `${[...text].slice(0, EXCERPT).join('')}…` : text;
 
 export const projectsLooks: Looks = {
   attachment: {
