@@ -138,4 +138,5 @@ export const projects = {
     emptyNote: 'Write a note or add a photo.',
     reportAhead: 'Choose today or an earlier day.',
   },
+  client: 'Client',
 };

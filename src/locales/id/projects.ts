@@ -139,4 +139,5 @@ export const projects = {
     emptyNote: 'Tulis catatan atau tambahkan foto.',
     reportAhead: 'Pilih hari ini atau sebelumnya.',
   },
+  client: 'Klien',
 };

@@ -30,11 +30,23 @@ const SECTIONS = {
 
 type SectionName = keyof typeof SECTIONS;
 
-function MainAction({ section, projectId }: { section: SectionName; projectId: string }) {
+interface ActionProps {
+  section: SectionName;
+  projectId: string;
+  /** Turns to the section where what is being added will show. */
+  onTurn: (section: SectionName) => void;
+}
+
+function MainAction({ section, projectId, onTurn }: ActionProps) {
   const t = useT();
   const open = useOpen();
   const attach = useAttach();
   const manages = useMay('projectsManage');
+
+  const start = (form: 'newTask' | 'newReport') => () => {
+    onTurn(form === 'newTask' ? 'tasks' : 'reports');
+    open(form, { projectId });
+  };
 
   if (section === 'photos' || section === 'documents') {
     return (
@@ -48,17 +60,9 @@ function MainAction({ section, projectId }: { section: SectionName; projectId: s
     );
   }
   return manages && section !== 'reports' ? (
-    <Button
-      icon="add"
-      label={t('projects.task.add')}
-      onPress={() => open('newTask', { projectId })}
-    />
+    <Button icon="add" label={t('projects.task.add')} onPress={start('newTask')} />
   ) : (
-    <Button
-      icon="create-outline"
-      label={t('projects.report.write')}
-      onPress={() => open('newReport', { projectId })}
-    />
+    <Button icon="create-outline" label={t('projects.report.write')} onPress={start('newReport')} />
   );
 }
 
@@ -75,7 +79,9 @@ export function ProjectScreen({ projectId }: { projectId: string }) {
   const names = (Object.keys(SECTIONS) as SectionName[]).slice(isDesk ? 1 : 0);
   const section = names.includes(chosen) ? chosen : 'tasks';
   const Section = SECTIONS[section];
-  const action = section !== 'materials' && <MainAction section={section} projectId={projectId} />;
+  const action = section !== 'materials' && (
+    <MainAction section={section} projectId={projectId} onTurn={choose} />
+  );
   const chips = (
     <Chips>
       {names.map((name) => (
