@@ -127,6 +127,7 @@ export const hardwareModules = (phone, gate = async () => {}) => ({
   'expo-location': location(phone),
   'expo-file-system': fileSystem(phone),
   ...pickers(phone),
+  '@react-native-community/datetimepicker': () => null,
   'expo-crypto': { randomUUID },
   'expo-device': { manufacturer: 'Xiaomi' },
   'expo-localization': { getLocales: () => [{ languageCode: 'en' }] },
