@@ -5,12 +5,13 @@ import type { Leave } from '@/hooks/leave';
 import { useT } from '@/locales';
 
 /** Files can still be added, since a doctor's note often comes days after the request. */
-export function LeaveFiles({ leave: { id, status, files: stored } }: { leave: Leave }) {
+export function LeaveFiles({ leave: { id, status, mayCancel, files: stored } }: { leave: Leave }) {
   const t = useT();
   const attach = useAttach();
   const files = useFilesOf(id, stored);
-  const stands = status === 'requested' || status === 'approved';
-  if (files.length === 0 && !stands) return null;
+  const isMineAndWaiting = status === 'requested' && mayCancel;
+  const takesMore = isMineAndWaiting || status === 'approved';
+  if (files.length === 0 && !takesMore) return null;
 
   return (
     <Card gap={1.5}>
@@ -18,7 +19,7 @@ export function LeaveFiles({ leave: { id, status, files: stored } }: { leave: Le
         {t(files.length > 0 ? 'attachments.title' : 'leave.noAttachment')}
       </Text>
       <Gallery files={files} />
-      {stands && (
+      {takesMore && (
         <PickButtons
           sources={['camera', 'gallery', 'document']}
           onPick={async (picking) =>

@@ -4,6 +4,7 @@ import { AttachmentsField } from '@/components/attachments';
 import {
   Card,
   ChoiceField,
+  Columns,
   DateField,
   FormScreen,
   Loaded,
@@ -97,24 +98,32 @@ function LeaveFormScreen({ forAnother }: { forAnother: boolean }) {
       form={form}
       title={t(forAnother ? 'leave.record' : 'leave.request')}
       submitLabel={t(forAnother ? 'leave.recordAndApprove' : 'leave.send')}
+      width="columns"
     >
-      <Card>
-        {forAnother && <MemberField form={form} />}
-        <ChoiceField
-          form={form}
-          name="kind"
-          label={t('leave.kind')}
-          choices={LEAVE_KINDS.map((kind) => ({
-            value: kind,
-            label: LEAVE_NAMES[kind][language],
-            detail: t(`leave.kindHelp.${kind}`),
-          }))}
-        />
-        <DayField form={form} name="from" />
-        <DayField form={form} name="to" />
-        <TextField form={form} name="note" kind="note" label={t('leave.note')} />
-        <AttachmentsField form={form} name="files" label={t('leave.attachment')} />
-      </Card>
+      <Columns
+        side={
+          <Card>
+            <TextField form={form} name="note" kind="note" label={t('leave.note')} />
+            <AttachmentsField form={form} name="files" label={t('leave.attachment')} />
+          </Card>
+        }
+      >
+        <Card>
+          {forAnother && <MemberField form={form} />}
+          <ChoiceField
+            form={form}
+            name="kind"
+            label={t('leave.kind')}
+            choices={LEAVE_KINDS.map((kind) => ({
+              value: kind,
+              label: LEAVE_NAMES[kind][language],
+              detail: t(`leave.kindHelp.${kind}`),
+            }))}
+          />
+          <DayField form={form} name="from" />
+          <DayField form={form} name="to" />
+        </Card>
+      </Columns>
     </FormScreen>
   );
 }
