@@ -34,7 +34,8 @@ export function useTrackingStatus() {
   const shift = useActiveShift();
   const access = useLocationAccess();
   const { consent } = useMember();
-  if (shift) return shift.trackedHere || shift.tracking === 'noPhone' ? shift.tracking : 'elsewhere';
+  if (shift)
+    return shift.trackedHere || shift.tracking === 'noPhone' ? shift.tracking : 'elsewhere';
   if (!consent) return 'unasked';
   if (!access) return undefined;
   const mode = trackingModeFor(consent.granted, access);

@@ -2,7 +2,8 @@ create type public.timezone as enum ('WIB', 'WITA', 'WIT');
 create type public.member_role as enum ('admin', 'manager', 'worker');
 create type public.permission as enum (
   'clock', 'crewClock', 'map', 'attendance', 'schedule', 'leaveApprove',
-  'projects', 'projectsManage', 'stockUse', 'stockManage', 'stockAdjust', 'payroll'
+  'projects', 'projectsManage', 'stockUse', 'stockManage', 'stockAdjust', 'purchases',
+  'expenses', 'expenseApprove', 'advances', 'advanceApprove', 'finance', 'payroll', 'assistant'
 );
 
 create table public.companies (
@@ -35,7 +36,7 @@ create table public.members (
   unique (id, company_id),
   unique (user_id, company_id),
   constraint workers_watch_nobody check (
-    role <> 'worker' or not permissions && '{map,attendance,schedule,leaveApprove,payroll}'
+    role <> 'worker' or not permissions && '{map,attendance,schedule,leaveApprove,advanceApprove,finance,payroll}'
   )
 );
 create index on public.members (company_id);
@@ -61,6 +62,10 @@ return (moment at time zone private.utc_offset(zone))::date;
 create function private.day_start(day date, zone public.timezone) returns timestamptz
 language sql immutable
 return day::timestamp at time zone private.utc_offset(zone);
+
+create function private.company_today(company uuid) returns date
+language sql stable
+return (select private.local_date(now(), timezone) from public.companies where id = company);
 
 -- Policies call these as `= any (array(select …))`, which runs once a query instead of once a row.
 create function private.my_member_ids() returns setof uuid
@@ -105,7 +110,7 @@ begin
 end $$;
 
 grant execute on function
-  private.utc_offset, private.local_date, private.day_start,
+  private.utc_offset, private.local_date, private.day_start, private.company_today,
   private.my_member_ids, private.my_companies, private.companies_granting, private.me
 to authenticated;
 

@@ -180,7 +180,7 @@ create function public.my_day(p_company uuid) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   me public.members := private.me(p_company);
-  today date := (select private.local_date(now(), timezone) from public.companies where id = p_company);
+  today date := private.company_today(p_company);
 begin
   return json_build_object(
     'assignments', (

@@ -40,7 +40,7 @@ begin
   perform private.me_on_project(p_company, p_project);
   if p_task is not null and not exists (select from public.tasks where id = p_task and project_id = p_project) then
     perform private.refuse('task_gone');
-  elsif p_report_date > (select private.local_date(now(), timezone) from public.companies where id = p_company) then
+  elsif p_report_date > private.company_today(p_company) then
     perform private.refuse('report_in_future');
   end if;
 

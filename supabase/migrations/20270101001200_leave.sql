@@ -46,10 +46,6 @@ using (
     and company_id = any (array(select private.companies_granting('attendance', 'schedule')))
 );
 
-create function private.company_today(company uuid) returns date
-language sql stable
-return (select private.local_date(now(), timezone) from public.companies where id = company);
-
 -- For oneself, or for a member whose leave the caller may decide.
 create function public.request_leave(
   p_id uuid, p_company uuid, p_member uuid, p_kind public.leave_kind, p_from date, p_to date, p_note text default null

@@ -10,7 +10,7 @@ create function public.crew_list(p_company uuid) returns json
 language plpgsql stable security definer set search_path = '' as $$
 declare
   me public.members := private.me(p_company, '{crewClock}');
-  today date := (select private.local_date(now(), timezone) from public.companies where id = p_company);
+  today date := private.company_today(p_company);
 begin
   return json_build_object(
     'people', (

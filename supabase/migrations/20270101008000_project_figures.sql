@@ -46,7 +46,7 @@ create function public.project_cards(p_company uuid, p_done boolean) returns jso
 language plpgsql stable security definer set search_path = '' as $$
 declare
   me public.members := private.me(p_company, '{projects,projectsManage}');
-  today date := (select private.local_date(now(), timezone) from public.companies where id = p_company);
+  today date := private.company_today(p_company);
 begin
   return (
     select coalesce(json_agg(private.project_card(p, today) order by p.status desc, lower(p.name)), '[]')

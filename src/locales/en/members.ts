@@ -59,8 +59,15 @@ export const members = {
   accessHelp:
     'A role comes with its usual permissions. Changes reach their phone on its next sync.',
   workerAccessHelp:
-    'A worker never sees other people’s positions or attendance. For that, make them a manager.',
-  groups: { clock: 'Clock', team: 'Team', projects: 'Projects', stock: 'Stock', money: 'Money' },
+    'A worker never sees other people’s positions, attendance or pay. For that, make them a manager.',
+  groups: {
+    clock: 'Clock',
+    team: 'Team',
+    projects: 'Projects',
+    stock: 'Stock',
+    money: 'Money',
+    help: 'Help',
+  },
   closesShift: 'They are on shift. It will be closed now.',
   permissions: {
     clock: { title: 'Clock in and out', help: 'For themselves, on their own phone' },
@@ -74,7 +81,14 @@ export const members = {
     stockUse: { title: 'Use material', help: 'Record usage on a project' },
     stockManage: { title: 'Manage stock', help: 'Products, warehouses and movements' },
     stockAdjust: { title: 'Adjust stock', help: 'Correct it to what is on the shelf' },
-    payroll: { title: 'Payroll', help: 'See and set everyone’s wages' },
+    purchases: { title: 'Purchases', help: 'Order from suppliers and receive goods' },
+    expenses: { title: 'Submit expenses', help: 'With a receipt, for approval' },
+    expenseApprove: { title: 'Approve expenses', help: 'Up to the approval threshold' },
+    advances: { title: 'Ask for advances', help: 'Repaid from their wages' },
+    advanceApprove: { title: 'Approve advances', help: 'Up to the approval threshold' },
+    finance: { title: 'Finance', help: 'Invoices, bills, payments and cash flow' },
+    payroll: { title: 'Payroll', help: 'See and set everyone’s wages, and run payroll' },
+    assistant: { title: 'Assistant', help: 'Ask about what they may see' },
   },
   deactivation: {
     action: 'Deactivate',

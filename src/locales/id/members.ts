@@ -59,8 +59,15 @@ export const members = {
   accessHelp:
     'Tiap peran punya hak akses bawaan. Perubahan berlaku di HP-nya saat sinkron berikutnya.',
   workerAccessHelp:
-    'Pekerja tidak bisa melihat posisi atau kehadiran orang lain. Untuk itu, jadikan ia manajer.',
-  groups: { clock: 'Absen', team: 'Tim', projects: 'Proyek', stock: 'Stok', money: 'Keuangan' },
+    'Pekerja tidak bisa melihat posisi, kehadiran, atau gaji orang lain. Untuk itu, jadikan ia manajer.',
+  groups: {
+    clock: 'Absen',
+    team: 'Tim',
+    projects: 'Proyek',
+    stock: 'Stok',
+    money: 'Keuangan',
+    help: 'Bantuan',
+  },
   closesShift: 'Ia sedang bekerja. Shift-nya akan ditutup sekarang.',
   permissions: {
     clock: { title: 'Absen sendiri', help: 'Masuk dan pulang dari HP sendiri' },
@@ -74,7 +81,17 @@ export const members = {
     stockUse: { title: 'Pakai material', help: 'Mencatat pemakaian di proyek' },
     stockManage: { title: 'Kelola stok', help: 'Produk, gudang, dan mutasi' },
     stockAdjust: { title: 'Stok opname', help: 'Menyesuaikan dengan hitungan fisik' },
-    payroll: { title: 'Penggajian', help: 'Melihat dan mengatur upah semua orang' },
+    purchases: { title: 'Pembelian', help: 'Memesan dari pemasok dan menerima barang' },
+    expenses: { title: 'Ajukan pengeluaran', help: 'Dengan nota, untuk disetujui' },
+    expenseApprove: { title: 'Setujui pengeluaran', help: 'Hingga batas persetujuan' },
+    advances: { title: 'Ajukan kasbon', help: 'Dipotong dari upahnya' },
+    advanceApprove: { title: 'Setujui kasbon', help: 'Hingga batas persetujuan' },
+    finance: { title: 'Keuangan', help: 'Faktur, tagihan, pembayaran, dan arus kas' },
+    payroll: {
+      title: 'Penggajian',
+      help: 'Melihat dan mengatur upah, serta menjalankan penggajian',
+    },
+    assistant: { title: 'Asisten', help: 'Bertanya tentang data yang boleh dilihatnya' },
   },
   deactivation: {
     action: 'Nonaktifkan',

@@ -10,6 +10,14 @@ import { projectsRoutes } from './projects';
 import { scheduleRoutes } from './schedule';
 import { shiftsRoutes } from './shifts';
 import { stockRoutes } from './stock';
+import { cashRoutes } from './cash';
+import { invoicesRoutes } from './invoices';
+import { expensesRoutes } from './expenses';
+import { purchasesRoutes } from './purchases';
+import { payrollRoutes } from './payroll';
+import { payRoutes } from './pay';
+import { advancesRoutes } from './advances';
+import { assistantRoutes } from './assistant';
 import type { Route, RouteTable } from './route';
 
 /** Modules stand in the order of the tabs and the side rail. */
@@ -17,10 +25,18 @@ const table = {
   ...clockRoutes,
   ...attendanceRoutes,
   ...projectsRoutes,
+  ...payRoutes,
+  ...assistantRoutes,
   ...shiftsRoutes,
   ...scheduleRoutes,
   ...approvalsRoutes,
   ...stockRoutes,
+  ...purchasesRoutes,
+  ...expensesRoutes,
+  ...invoicesRoutes,
+  ...cashRoutes,
+  ...payrollRoutes,
+  ...advancesRoutes,
   ...membersRoutes,
   ...accountRoutes,
   more: {

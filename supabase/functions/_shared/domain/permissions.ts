@@ -6,13 +6,13 @@ export type Permission = Enums<'permission'>;
 /** From the most access to the least. */
 export const ROLES = Constants.public.Enums.member_role;
 
-const PERMISSION_GROUPS = ['clock', 'team', 'projects', 'stock', 'money'] as const;
+const PERMISSION_GROUPS = ['clock', 'team', 'projects', 'stock', 'money', 'help'] as const;
 
 interface PermissionRule {
   group: (typeof PERMISSION_GROUPS)[number];
   /** This role and those above it start with the permission. */
   from: Role;
-  /** It shows other people's positions or attendance, so `workers_watch_nobody` keeps it from workers. */
+  /** It shows other people's positions, attendance or pay, so `workers_watch_nobody` keeps it from workers. */
   watches?: true;
 }
 
@@ -29,7 +29,14 @@ const RULES: Record<Permission, PermissionRule> = {
   stockUse: { group: 'stock', from: 'worker' },
   stockManage: { group: 'stock', from: 'manager' },
   stockAdjust: { group: 'stock', from: 'admin' },
+  purchases: { group: 'stock', from: 'manager' },
+  expenses: { group: 'money', from: 'worker' },
+  expenseApprove: { group: 'money', from: 'manager' },
+  advances: { group: 'money', from: 'worker' },
+  advanceApprove: { group: 'money', from: 'manager', watches: true },
+  finance: { group: 'money', from: 'admin', watches: true },
   payroll: { group: 'money', from: 'admin', watches: true },
+  assistant: { group: 'help', from: 'worker' },
 };
 
 const where = (matches: (rule: PermissionRule) => boolean) =>
