@@ -19,6 +19,8 @@ const purposes = {
     NSCameraUsageDescription:
       'Regu uses the camera for your clock-in selfie, for photos of work and papers, and to scan barcodes.',
     NSPhotoLibraryUsageDescription: 'Regu attaches the photos that you choose to your records.',
+    NSMicrophoneUsageDescription:
+      'Regu uses the microphone only while you record a voice message for the assistant.',
   },
   id: {
     NSLocationWhenInUseUsageDescription: 'Regu mencatat lokasi absen masuk dan absen pulang Anda.',
@@ -27,6 +29,8 @@ const purposes = {
     NSCameraUsageDescription:
       'Regu memakai kamera untuk selfie absen, foto pekerjaan dan berkas, serta memindai barcode.',
     NSPhotoLibraryUsageDescription: 'Regu melampirkan foto yang Anda pilih pada catatan Anda.',
+    NSMicrophoneUsageDescription:
+      'Regu memakai mikrofon hanya saat Anda merekam pesan suara untuk asisten.',
   },
 };
 
@@ -80,20 +84,19 @@ const config = {
         androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
-    [
-      'expo-camera',
-      {
-        cameraPermission: purposes.en.NSCameraUsageDescription,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
+    ['expo-camera', { cameraPermission: purposes.en.NSCameraUsageDescription }],
     [
       'expo-image-picker',
       {
         cameraPermission: purposes.en.NSCameraUsageDescription,
         photosPermission: purposes.en.NSPhotoLibraryUsageDescription,
-        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: purposes.en.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
       },
     ],
   ],

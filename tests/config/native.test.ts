@@ -40,8 +40,10 @@ test('Android asks for the permissions that Regu needs, and no others', () => {
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -68,6 +70,7 @@ test('iOS has the purpose texts that Regu needs and no others, in both languages
     'NSCameraUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(Object.keys(config.locales.id.ios)).toEqual(Object.keys(config.locales.en.ios));
