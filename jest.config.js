@@ -10,7 +10,7 @@ const inNode = (displayName, testMatch) => ({
   ...shared,
   displayName,
   testMatch,
-  transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual|escape-goat)'],
 });
 
 const onPhone = (platform, testPathIgnorePatterns = []) => ({
@@ -22,7 +22,7 @@ const onPhone = (platform, testPathIgnorePatterns = []) => ({
   testEnvironment: '<rootDir>/tests/phone/support/environment.js',
   setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/phone/support/setup.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|supercluster|kdbush))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|supercluster|kdbush|escape-goat))',
   ],
 });
 

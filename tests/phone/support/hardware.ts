@@ -9,6 +9,8 @@ export const newHardware = () => ({
   files: new Map(),
   /** What the user picks when asked for a document. */
   document: { name: 'Denah.pdf', size: 2048 },
+  /** What went to the share sheet. A PDF holds the HTML that it was printed from. */
+  shared: [],
   locationOn: true,
   precise: true,
   permissions: { foreground: 'granted', background: 'undetermined' },
@@ -96,10 +98,24 @@ function fileSystem(phone) {
     }
     copy = async (to) => void phone.files.set(to.uri, phone.files.get(this.uri));
     arrayBuffer = async () => phone.files.get(this.uri);
+    write = (bytes) => phone.files.set(this.uri, bytes);
     delete = () => phone.files.delete(this.uri);
   }
-  return { File, Paths: { document: 'documents' } };
+  return { File, Paths: { document: 'documents', cache: 'cache' } };
 }
+
+const sharing = (phone) => ({
+  'expo-print': {
+    async printToFileAsync({ html }) {
+      phone.files.set('cache/printed.pdf', Buffer.from(html));
+      return { uri: 'cache/printed.pdf' };
+    },
+  },
+  'expo-sharing': {
+    shareAsync: async (uri, { mimeType }) =>
+      void phone.shared.push({ uri, mimeType, bytes: Buffer.from(phone.files.get(uri)) }),
+  },
+});
 
 const granted = async () => ({ granted: true });
 
@@ -127,6 +143,7 @@ export const hardwareModules = (phone, gate = async () => {}) => ({
   'expo-location': location(phone),
   'expo-file-system': fileSystem(phone),
   ...pickers(phone),
+  ...sharing(phone),
   '@react-native-community/datetimepicker': () => null,
   'expo-crypto': { randomUUID },
   'expo-device': { manufacturer: 'Xiaomi' },

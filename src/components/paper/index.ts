@@ -1,0 +1,2 @@
+export { html } from './html';
+export { paperPage, paperTable, paperTotals } from './page';
