@@ -16,7 +16,7 @@ import {
   withdrawDeletionRequest,
 } from '@/services/account';
 import { signInWithCode, signInWithPassword } from '@/services/auth';
-import { sync } from '@/sync/sync';
+import { syncState } from '@/sync/sync';
 import type { CompanySettingsForm, NewCompany, Profile } from '@domain/account';
 import { Unreachable } from '@domain/refusal';
 import { useRead, useWrite } from './data';
@@ -35,7 +35,7 @@ export async function enterWithCode(email: string, code: string, creatingCompany
 }
 
 export async function syncOrThrow() {
-  if (!(await sync())) throw new Unreachable();
+  if (!(await syncState())) throw new Unreachable();
 }
 
 export function useCreateCompany() {
@@ -50,7 +50,7 @@ export function useCreateCompany() {
 export const useUpdateProfile = () =>
   useWrite(async (profile: Profile, { companyId }) => {
     await updateProfile(companyId, profile);
-    await sync();
+    await syncState();
   });
 
 export async function chooseLanguage(language: Language) {
@@ -63,7 +63,7 @@ export const useCompanySettings = () => useRead(['companySettings'], fetchCompan
 export const useUpdateCompany = () =>
   useWrite(async (form: CompanySettingsForm, { companyId }) => {
     await updateCompany(companyId, form);
-    await sync();
+    await syncState();
   });
 
 export const useChooseBreak = () =>

@@ -15,10 +15,10 @@ import type { Story } from './shifts';
 
 export type { Review };
 
-/** Nobody corrects their own attendance. */
+/** Only an admin corrects their own attendance. */
 export function useMayCorrect(memberId: string | undefined) {
   const me = useMember();
-  return useMay('attendance') && memberId !== me.id;
+  return useMay('attendance') && (memberId !== me.id || me.role === 'admin');
 }
 
 export const useReviews = () => useRead(['attendance-reviews'], fetchReviews);

@@ -7,6 +7,7 @@ import { sessionOwner } from '@/services/auth';
 import { Refusal, Unreachable } from '@domain/refusal';
 import { tick } from '@domain/tracking/clocks';
 import { kindNamed } from './kinds';
+import { type Lane, laneOf } from './kinds/kind';
 import { syncStatus } from './status';
 
 async function ensureStillSignedIn(userId: string) {
@@ -52,12 +53,12 @@ async function settle(userId: string, key: OutboxKey, isQueued: (id: string) => 
 }
 
 /** Sends one lane of the outbox in order. It stops, by throwing, at the first item with no answer. */
-export async function sendOutbox(userId: string, lane: 'records' | 'files') {
+export async function sendOutbox(userId: string, lane: Lane) {
   const queued = new Set(await outboxKeys(userId));
   const isQueued = (id: string) => [...queued].some((key) => key.endsWith(`/${id}`));
 
   for (const key of queued) {
-    const isInLane = Boolean(kindNamed(kindOf(key)).file) === (lane === 'files');
+    const isInLane = laneOf(kindNamed(kindOf(key))) === lane;
     if (isInLane && (await settle(userId, key, isQueued))) queued.delete(key);
   }
 }

@@ -6,6 +6,7 @@ import { sessionOwner } from '@/services/auth';
 import { fetchSyncState, type SyncState } from '@/services/sync';
 import { MINUTE, SECOND } from '@domain/time';
 import { forgetIdentity, learnIdentity } from './identity';
+import type { Lane } from './kinds/kind';
 import { sendOutbox } from './send';
 import { syncStatus } from './status';
 
@@ -31,10 +32,14 @@ function coalesced(work: () => Promise<void>) {
     }));
 }
 
-const sendFiles = coalesced(async () => {
-  const identity = await read(identityKey);
-  if (identity) await sendOutbox(identity.userId, 'files');
-});
+const senderOf = (lane: Lane) =>
+  coalesced(async () => {
+    const identity = await read(identityKey);
+    if (identity) await sendOutbox(identity.userId, lane);
+  });
+
+const sendRecords = senderOf('records');
+const sendFiles = senderOf('files');
 
 async function learnState(userId: string) {
   const state = await fetchSyncState((await read(shiftKey(userId)))?.id);
@@ -49,7 +54,7 @@ async function exchange() {
 
   const hasSession = (await sessionOwner()) === userId;
   if (hasSession) {
-    await sendOutbox(userId, 'records');
+    await sendOutbox(userId, 'clock');
     if (!(await learnState(userId))?.lostAll) return;
   }
   if ((await read(identityKey))?.userId !== userId) return;
@@ -57,7 +62,7 @@ async function exchange() {
   await listener?.signedOut(userId);
 }
 
-const syncRecords = coalesced(async () => {
+const syncClock = coalesced(async () => {
   syncStatus.setState({ triedAt: Date.now() });
   try {
     await exchange();
@@ -68,14 +73,17 @@ const syncRecords = coalesced(async () => {
   }
 });
 
+const succeeds = (work: Promise<void>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
 /** Sends the outbox and learns how things stand. Whatever fails waits for the next time. */
-export const sync = () =>
-  syncRecords()
-    .then(sendFiles)
-    .then(
-      () => true,
-      () => false,
-    );
+export const sync = () => succeeds(syncClock().then(() => sendRecords().finally(sendFiles)));
+
+/** Learns how things stand, without waiting for uploads. */
+export const syncState = () => succeeds(syncClock());
 
 /** Stops waiting after `patience` ms. The sync itself goes on. */
 export function syncWithin(patience: number) {

@@ -188,7 +188,7 @@ declare
 begin
   select * into shift from public.shifts where id = p_shift;
   me := private.me(shift.company_id, '{attendance}');
-  if shift.member_id = me.id then
+  if shift.member_id = me.id and me.role <> 'admin' then
     perform private.refuse('own_attendance');
   end if;
 

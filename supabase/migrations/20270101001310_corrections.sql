@@ -34,7 +34,8 @@ language plpgsql set search_path = '' as $$
 declare
   me public.members := private.me((select company_id from public.members where id = member), '{attendance}');
 begin
-  if member = me.id then
+  -- An admin may have nobody else to ask, and payroll waits for a forgotten clock-out.
+  if member = me.id and me.role <> 'admin' then
     perform private.refuse('own_attendance');
   end if;
   perform from public.members where id = member for no key update;

@@ -48,8 +48,13 @@ select is_empty('select id from shift_edits', 'another company reads no edits');
 select is(shift_projects(pg_temp.id('ours'))::text, '[]', 'nor any projects');
 
 select pg_temp.act_as('manager');
-select throws_ok(call, 'P0001', 'own_attendance', 'nobody may, for themselves, ' || call) from pg_temp.corrections('manager') call;
+select throws_ok(call, 'P0001', 'own_attendance', 'a manager may not, for themselves, ' || call) from pg_temp.corrections('manager') call;
 select isnt_empty('select id from shift_edits', 'but they read the edits of their shift');
+select pg_temp.act_as('admin');
+select lives_ok(
+  $$ select add_shift(gen_random_uuid(), pg_temp.id('admin'), private.ms(now() - interval '80h'), 'Lupa', private.ms(now() - interval '72h')) $$,
+  'an admin corrects their own attendance'
+);
 
 reset role;
 update members set permissions = permissions || '{crewClock}' where id = pg_temp.id('worker');

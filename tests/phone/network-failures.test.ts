@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@domain/time';
 import { newCompany, sql } from '../support/company';
 import { near } from '../support/places';
@@ -54,6 +55,33 @@ test('a retry after a lost reply changes nothing', async () => {
   ]);
   expect(await pingTimesOf(worker)).toEqual(times);
   expect(await phone.unsent()).toEqual([]);
+});
+
+test('a report that never gets through holds up no clock event', async () => {
+  const [id, at] = [randomUUID(), Date.now()];
+  const report = { projectId: company.project.id, reportDate: '2026-01-05', text: 'Cor kolom' };
+  await phone.run((app) =>
+    app.transact((tx) =>
+      app.enqueue(tx, worker.userId, {
+        kind: 'report',
+        id,
+        at,
+        payload: { ...report, companyId: company.id, id, at },
+      }),
+    ),
+  );
+  await workOffline();
+  await phone.clockOut();
+
+  phone.network = (url, init) => NETWORKS[/add_note/.test(url) ? 'offline' : 'online'](url, init);
+  await phone.sync();
+  expect(await shiftsOf(worker)).toMatchObject([{ status: 'closed' }]);
+  expect(await phone.unsent()).toMatchObject([{ kind: 'report' }]);
+
+  await reconnect();
+  expect(await sql('select text from project_notes where id = $1', id)).toEqual([
+    { text: 'Cor kolom' },
+  ]);
 });
 
 test('two wakes and a sync at once lose nothing and double nothing', async () => {

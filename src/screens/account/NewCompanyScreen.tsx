@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Card, ChoiceField, SubmitButton, TextField, useForm } from '@/components/kit';
 import { setCreatingCompany, useOpenMembership } from '@/context/session';
 import { useCreateCompany } from '@/hooks/account';
@@ -6,7 +8,17 @@ import { companyForm } from '@domain/account';
 import { EntryLayout } from './EntryLayout';
 import { timezoneChoices } from './timezone-choices';
 
+function goBack() {
+  void setCreatingCompany(false);
+  return true;
+}
+
 export function NewCompanyScreen() {
+  // It stands outside any navigator, so Android's back button would close the app.
+  useEffect(() => {
+    if (Platform.OS === 'android')
+      return BackHandler.addEventListener('hardwareBackPress', goBack).remove;
+  }, []);
   const t = useT();
   const adminName = useOpenMembership()?.name ?? '';
   const form = useForm(
@@ -19,7 +31,7 @@ export function NewCompanyScreen() {
     <EntryLayout
       title={t('account.yourCompany')}
       text={t('account.yourCompanyHelp')}
-      back={() => setCreatingCompany(false)}
+      back={goBack}
       footer={<SubmitButton form={form} label={t('account.createCompany')} />}
     >
       <Card>

@@ -2,6 +2,6 @@ import { sendCrewClockIn, sendCrewClockOut } from '@/services/crew';
 import { queuedKind } from './kind';
 
 export const attendanceKinds = {
-  crewClockIn: queuedKind({ role: 'action', send: sendCrewClockIn }),
-  crewClockOut: queuedKind({ role: 'action', send: sendCrewClockOut }),
+  crewClockIn: queuedKind({ lane: 'clock', role: 'action', send: sendCrewClockIn }),
+  crewClockOut: queuedKind({ lane: 'clock', role: 'action', send: sendCrewClockOut }),
 };

@@ -5,11 +5,11 @@ import { bytesToUpload } from '../upload';
 import { queuedKind } from './kind';
 
 export const clockKinds = {
-  clockIn: queuedKind({ role: 'action', send: sendClockIn }),
-  clockOut: queuedKind({ role: 'action', send: sendClockOut }),
-  pings: queuedKind({ role: 'upkeep', send: sendPings }),
-  trackingChange: queuedKind({ role: 'upkeep', send: sendTrackingChange }),
-  consent: queuedKind({ role: 'upkeep', send: sendConsent }),
+  clockIn: queuedKind({ lane: 'clock', role: 'action', send: sendClockIn }),
+  clockOut: queuedKind({ lane: 'clock', role: 'action', send: sendClockOut }),
+  pings: queuedKind({ lane: 'clock', role: 'upkeep', send: sendPings }),
+  trackingChange: queuedKind({ lane: 'clock', role: 'upkeep', send: sendTrackingChange }),
+  consent: queuedKind({ lane: 'clock', role: 'upkeep', send: sendConsent }),
   selfie: queuedKind<{ file: string; path: string }>({
     role: 'part',
     file: ({ file }) => file,

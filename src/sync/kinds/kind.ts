@@ -6,8 +6,15 @@ export interface QueuedKind<Payload> {
    * `upkeep` that they did not ask for.
    */
   role: 'action' | 'part' | 'upkeep';
-  /** The kept file that it uploads. Files go by themselves, so that none holds up a clock-out. */
+  lane?: 'clock';
+  /** The kept file that it uploads. */
   file?(payload: Payload): string;
 }
+
+/** Each lane goes by itself, so that no other record or file holds up a clock-out. */
+export type Lane = 'clock' | 'records' | 'files';
+
+export const laneOf = (kind: QueuedKind<unknown>): Lane =>
+  kind.lane ?? (kind.file ? 'files' : 'records');
 
 export const queuedKind = <Payload>(kind: QueuedKind<Payload>) => kind;
