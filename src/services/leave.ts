@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { decisionRight } from '@domain/approvals/decision';
+import { decisionRight, requestStep } from '@domain/approvals/decision';
 import { attachmentList } from '@domain/attachments';
 import { leaveFacts, type LeaveForm, leaveStatus } from '@domain/leave';
 import { rpc, saved } from './call';
 import { pageArgs, type PageRequest } from './pages';
 
 const tally = z.object({ year: z.number(), days: z.record(leaveFacts.shape.kind, z.number()) });
-const step = z.object({ by: z.string(), at: z.number() });
 
 const leaveSummary = leaveFacts.extend({ id: z.string(), name: z.string(), status: leaveStatus });
 
@@ -16,9 +15,9 @@ const leaveDetail = leaveSummary.extend({
   note: z.string().nullable(),
   files: attachmentList,
   rejectionReason: z.string().nullable(),
-  requested: step,
-  decided: step.nullable(),
-  cancelled: step.nullable(),
+  requested: requestStep,
+  decided: requestStep.nullable(),
+  cancelled: requestStep.nullable(),
   workingDays: z.number(),
   scheduledDays: z.number(),
   tally,

@@ -34,4 +34,9 @@ begin
   return is_pending;
 end $$;
 
+-- Who took a step and when, or null if nobody has.
+create function private.request_step(member uuid, moment timestamptz) returns json
+language sql stable
+return (select json_build_object('by', name, 'at', private.ms(moment)) from public.members where id = member);
+
 grant execute on function private.decision_right to authenticated;

@@ -201,10 +201,6 @@ begin
   );
 end $$;
 
-create function private.leave_step(member uuid, moment timestamptz) returns json
-language sql stable
-return (select json_build_object('by', name, 'at', private.ms(moment)) from public.members where id = member);
-
 create function public.leave_detail(p_company uuid, p_id uuid) returns json
 language plpgsql stable security definer set search_path = '' as $$
 declare
@@ -230,9 +226,9 @@ begin
     'note', request.note,
     'files', private.attachments_of('leave', request.id),
     'rejectionReason', request.rejection_reason,
-    'requested', private.leave_step(coalesce(request.recorded_by, requester.id), request.requested_at),
-    'decided', private.leave_step(request.decided_by, request.decided_at),
-    'cancelled', private.leave_step(request.cancelled_by, request.cancelled_at),
+    'requested', private.request_step(coalesce(request.recorded_by, requester.id), request.requested_at),
+    'decided', private.request_step(request.decided_by, request.decided_at),
+    'cancelled', private.request_step(request.cancelled_by, request.cancelled_at),
     'workingDays', (
       select private.working_days_between(c, request.from_date, request.to_date) from public.companies c where c.id = p_company
     ),

@@ -15,6 +15,14 @@ export const approvals = {
   reason: 'Reason',
   reasonHelp: 'Whoever asked will read this.',
   confirmReject: 'Reject request',
+  history: 'History',
+  steps: {
+    requested: 'Requested',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+    voided: 'Voided',
+  },
   refusals: {
     own_request: 'This is your own request, so someone else decides it.',
     above_threshold: 'This is above the approval threshold, so an admin decides it.',

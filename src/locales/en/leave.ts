@@ -29,8 +29,6 @@ export const leave = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
   },
-  sentStep: 'Requested',
-  history: 'History',
   workingDays: 'Working days',
   scheduledDays: 'Days with an assignment',
   tally: 'Days approved in {{year}}',

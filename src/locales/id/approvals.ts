@@ -15,6 +15,14 @@ export const approvals = {
   reason: 'Alasan',
   reasonHelp: 'Alasan ini dibaca oleh yang mengajukan.',
   confirmReject: 'Tolak pengajuan',
+  history: 'Riwayat',
+  steps: {
+    requested: 'Diajukan',
+    approved: 'Disetujui',
+    rejected: 'Ditolak',
+    cancelled: 'Dibatalkan',
+    voided: 'Dibatalkan',
+  },
   refusals: {
     own_request: 'Ini pengajuan Anda sendiri, jadi orang lain yang memutuskan.',
     above_threshold: 'Nilainya di atas batas persetujuan, jadi admin yang memutuskan.',

@@ -29,8 +29,6 @@ export const leave = {
     rejected: 'Ditolak',
     cancelled: 'Dibatalkan',
   },
-  sentStep: 'Diajukan',
-  history: 'Riwayat',
   workingDays: 'Hari kerja',
   scheduledDays: 'Hari dengan penugasan',
   tally: 'Hari disetujui pada {{year}}',

@@ -1,21 +1,17 @@
 import { DecisionControl } from '@/components/DecisionControl';
 import {
-  Avatar,
   Card,
   Columns,
   Divider,
   Fact,
-  Fill,
-  Inline,
-  List,
   Loaded,
   Notice,
-  Row,
   Screen,
   Stack,
   Text,
   useIsDesk,
 } from '@/components/kit';
+import { Requester, RequestSteps } from '@/components/RequestParts';
 import { type Leave, useLeave } from '@/hooks/leave';
 import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
@@ -30,15 +26,7 @@ function Summary({ leave }: { leave: Leave }) {
   const format = useFormat();
   return (
     <Card feature>
-      <Inline>
-        <Avatar solid name={leave.name} />
-        <Fill>
-          <Inline gap={0.5} style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
-            <Text kind="strong">{leave.name}</Text>
-            <LeaveBadge status={leave.status} />
-          </Inline>
-        </Fill>
-      </Inline>
+      <Requester name={leave.name} badge={<LeaveBadge status={leave.status} />} />
       <Stack gap={0.5}>
         <Text kind="title">{format.period(leave)}</Text>
         {leave.note && <Text>{leave.note}</Text>}
@@ -49,34 +37,6 @@ function Summary({ leave }: { leave: Leave }) {
         <Fact label={t('leave.scheduledDays')} value={String(leave.scheduledDays)} />
       </Stack>
     </Card>
-  );
-}
-
-function Steps({ leave }: { leave: Leave }) {
-  const t = useT();
-  const format = useFormat();
-  const steps = [
-    { name: 'requested', icon: 'paper-plane-outline', step: leave.requested },
-    leave.status === 'rejected'
-      ? ({ name: 'rejected', icon: 'close-circle-outline', step: leave.decided } as const)
-      : ({ name: 'approved', icon: 'checkmark-circle-outline', step: leave.decided } as const),
-    { name: 'cancelled', icon: 'arrow-undo-outline', step: leave.cancelled },
-  ] as const;
-
-  return (
-    <List title={t('leave.history')}>
-      {steps.map(
-        ({ name, icon, step }) =>
-          step && (
-            <Row
-              key={name}
-              icon={icon}
-              title={t(name === 'requested' ? 'leave.sentStep' : `leave.status.${name}`)}
-              detail={[step.by, format.dateTime(step.at)]}
-            />
-          ),
-      )}
-    </List>
   );
 }
 
@@ -109,7 +69,12 @@ export function LeaveScreen({ leaveId }: { leaveId: string }) {
             side={
               <>
                 <LeaveFiles leave={leave} />
-                <Steps leave={leave} />
+                <RequestSteps
+                  requested={leave.requested}
+                  approved={leave.status === 'rejected' ? null : leave.decided}
+                  rejected={leave.status === 'rejected' ? leave.decided : null}
+                  cancelled={leave.cancelled}
+                />
                 <TallyCard tally={leave.tally} />
               </>
             }

@@ -13,6 +13,9 @@ export const APPROVAL_PERMISSIONS = Object.values(APPROVAL_KINDS).map(({ needs }
 export const decisionRight = z.enum(Constants.public.Enums.decision_right);
 export type DecisionRight = z.output<typeof decisionRight>;
 
+export const requestStep = z.object({ by: z.string(), at: z.number() });
+export type RequestStep = z.output<typeof requestStep>;
+
 export const rejectionForm = z.object({ reason: requiredText });
 
 const request = z.object({ companyId: z.guid(), kind: approvalKindName, id: z.guid() });
