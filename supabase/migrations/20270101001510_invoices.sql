@@ -18,7 +18,7 @@ create table public.invoices (
   -- Where its payments count in the cash flow.
   category public.cash_category not null,
   project_id uuid,
-  purchase_id uuid unique,
+  purchase_id uuid,
   note text check (length(note) <= 2000),
   -- How to pay an invoice, such as a bank account.
   payment_note text check (length(payment_note) <= 2000),
@@ -41,6 +41,7 @@ create table public.invoices (
   foreign key (voided_by, company_id) references public.members (id, company_id)
 );
 create unique index on public.invoices (company_id, lower(number)) where kind = 'invoice';
+create unique index on public.invoices (purchase_id) where voided_at is null;
 create index on public.invoices (company_id, kind, due_date, created_at) where open;
 create index on public.invoices (company_id, kind, created_at);
 
@@ -113,7 +114,31 @@ language sql set search_path = '' as $$
   select actor.company_id, 'bill', nullif(btrim(p_number), ''), p_supplier, p_total, p_date, p_due_date,
     'materials', p_project, p_purchase, actor.id
   where p_total <> 0
-  on conflict (purchase_id) do nothing;
+  on conflict (purchase_id) where voided_at is null do nothing;
 
-  select id from public.invoices where purchase_id = p_purchase and company_id = actor.company_id;
+  select id from public.invoices where purchase_id = p_purchase and voided_at is null and company_id = actor.company_id;
 $$;
+
+-- Whatever changes an invoice or its payments takes this lock first.
+create function private.lock_invoice(actor public.members, p_id uuid) returns public.invoices
+language plpgsql set search_path = '' as $$
+declare
+  invoice public.invoices;
+begin
+  select * into invoice from public.invoices where id = p_id and company_id = actor.company_id for no key update;
+  if not found then
+    perform private.refuse('no_such_invoice');
+  end if;
+  return invoice;
+end $$;
+
+-- The caller has checked the actor's permission. It is safe to repeat.
+create function private.void_invoice(actor public.members, p_id uuid, p_reason text) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if (private.lock_invoice(actor, p_id)).paid > 0 then
+    perform private.refuse('has_payments');
+  end if;
+  update public.invoices set voided_by = actor.id, voided_at = now(), void_reason = btrim(p_reason)
+  where id = p_id and voided_at is null;
+end $$;
