@@ -41,6 +41,8 @@ grant execute on function public.server_time to authenticated;
 insert into storage.buckets (id, name, public, file_size_limit, allowed_mime_types)
 values ('files', 'files', false, 10 * 1024 * 1024, array[
   'image/jpeg',
+  'audio/mp4',
+  'audio/webm',
   'application/pdf',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   'application/vnd.ms-excel',

@@ -1,5 +1,5 @@
-create type public.attachment_parent as enum ('project', 'taskNote', 'report', 'leave');
-create type public.attachment_kind as enum ('photo', 'document');
+create type public.attachment_parent as enum ('assistantMessage', 'project', 'taskNote', 'report', 'leave');
+create type public.attachment_kind as enum ('photo', 'document', 'recording');
 
 create table public.attachments (
   id uuid primary key,
@@ -24,6 +24,8 @@ returns table (company uuid, may_add boolean, may_remove boolean)
 language plpgsql stable rows 1 set search_path = '' as $$
 begin
   case type
+    when 'assistantMessage' then return query
+      select company_id, true, false from public.assistant_messages where id = parent and member_id = me.id and role = 'user' and 'assistant' = any (me.permissions);
     when 'project' then return query
       select company_id, true, true from public.projects where id = parent and private.is_on_project(me, id);
     when 'taskNote', 'report' then return query
@@ -98,7 +100,7 @@ begin
   insert into public.attachments (id, company_id, parent_type, parent_id, kind, name, url, size_bytes, created_by)
   values (
     p_id, p_company, p_parent_type, p_parent,
-    case p_extension when 'jpg' then 'photo' else 'document' end::public.attachment_kind,
+    case when p_extension = 'jpg' then 'photo' when p_extension in ('m4a', 'webm') then 'recording' else 'document' end::public.attachment_kind,
     p_name, path, p_size, me.id
   )
   on conflict do nothing;

@@ -16,10 +16,16 @@ export const DOCUMENT_TYPES = new Map([
   ['doc', 'application/msword'],
 ]);
 
+/** What a phone records, and what a browser does. */
+const RECORDING_TYPES = new Map([
+  ['m4a', 'audio/mp4'],
+  ['webm', 'audio/webm'],
+]);
+
 export const extensionOf = (name: string) => /\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
 
 export const contentTypeOf = (name: string) =>
-  DOCUMENT_TYPES.get(extensionOf(name)) ?? 'image/jpeg';
+  DOCUMENT_TYPES.get(extensionOf(name)) ?? RECORDING_TYPES.get(extensionOf(name)) ?? 'image/jpeg';
 
 export function checkSize(bytes: number | undefined) {
   if (bytes === 0) throw new Refusal('file_empty');
