@@ -2,6 +2,7 @@
 
 create view private.pending_approvals (kind, id, company_id, requester_id, needs, amount, requested_at, note, facts) as
 select 'leave'::text, * from private.pending_leave
+union all select 'advance', * from private.pending_advance
 ;
 
 -- Its `news` is what the requester is to be told, or null when the decision only repeats itself.
@@ -20,6 +21,7 @@ begin
 
   case p_kind
     when 'leave' then news := private.decide_leave(decider, p_id, p_approve, reason);
+    when 'advance' then news := private.decide_advance(decider, p_id, p_approve, reason);
   end case;
   return json_build_object('news', news);
 end $$;

@@ -1,1 +1,2 @@
+export { advance } from './advance.ts';
 export { leave } from './leave.ts';
