@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { DayLabel } from '@/components/DayLabel';
 import { List, Row } from '@/components/kit';
 import { useAssignmentAt, useMyDay } from '@/hooks/clock';
 import { useNow } from '@/hooks/time';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { dayOf, MINUTE } from '@domain/time';
-import { DayLabel } from './DayLabel';
 
 const FIRST_FEW = 3;
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DayLabel } from '@/components/DayLabel';
 import { Button, ConfirmSheet, IconButton, Notice, Row, Sheet, Text } from '@/components/kit';
 import { type PersonWeek, useUnassign } from '@/hooks/schedule';
 import { useLanguage, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { LEAVE_NAMES } from '@domain/leave';
-import { DayLabel } from './DayLabel';
 
 interface Props {
   person: PersonWeek;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DayLabel } from '@/components/DayLabel';
 import { Badge, Card, Figures, ListScreen, Row, Stepper, Text } from '@/components/kit';
 import { UnsentBadge } from '@/components/UnsentBadge';
 import { useOpen } from '@/hooks/navigation';
@@ -6,7 +7,6 @@ import { useMyShifts } from '@/hooks/shifts';
 import { useToday } from '@/hooks/time';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
-import { DayLabel } from '@/screens/schedule/DayLabel';
 import { closedTime, type ShiftSummary } from '@domain/shifts';
 import { monthOf } from '@domain/time';
 

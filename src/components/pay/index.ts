@@ -1,0 +1,2 @@
+export { PayDays } from './PayDays';
+export { EarningsFacts } from './SumRow';
