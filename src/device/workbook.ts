@@ -9,6 +9,13 @@ export interface Sheet {
   rows: Cell[][];
 }
 
+export type Column<Item> = [heading: string, cell: (item: Item) => Cell];
+
+export const table = <Item>(items: Item[], columns: Column<Item>[]) => [
+  columns.map(([heading]) => heading),
+  ...items.map((item) => columns.map(([, cell]) => cell(item))),
+];
+
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const DAYS_BEFORE_1970 = 25_569;
 

@@ -26,6 +26,14 @@ create function private.moment(ms bigint) returns timestamptz
 language sql immutable
 return to_timestamp(ms / 1000.0::float8);
 
+-- For `lower(text) like all (…)`: every word that was typed occurs, with no wildcards of its own.
+create function private.search_patterns(search text) returns text[]
+language sql immutable
+return array(
+  select '%' || word || '%'
+  from regexp_split_to_table(regexp_replace(lower(search), '[\\%_]', '\\\&', 'g'), '\s+') word
+);
+
 create domain private.latitude as float8 check (value between -90 and 90);
 create domain private.longitude as float8 check (value between -180 and 180);
 

@@ -39,10 +39,7 @@ create function public.stock_list(
 language plpgsql stable security definer set search_path = '' as $$
 declare
   with_cost boolean := private.sees_stock_costs(p_company);
-  patterns text[] := array(
-    select '%' || word || '%'
-    from regexp_split_to_table(regexp_replace(lower(p_search), '[\\%_]', '\\\&', 'g'), '\s+') word
-  );
+  patterns text[] := private.search_patterns(p_search);
   page public.products[] := array(
     select p from public.products p
     where company_id = p_company and archived = p_archived and (low or not p_low_only)

@@ -9,7 +9,8 @@ import {
   useForm as useFields,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { describeError, describeInvalid, useT } from '@/locales';
+import { describeError, describeInvalid, describeRefusal, useT } from '@/locales';
+import { Refusal } from '@domain/refusal';
 import { Button, type ButtonProps } from './Button';
 import { Stack } from './layout';
 import { Notice } from './Notice';
@@ -27,6 +28,8 @@ export function useForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
   save: (values: NoInfer<Output>) => Promise<unknown>,
+  /** Refusals that are shown beside a field, by their code. */
+  refusedFields: Record<string, FieldPath<NoInfer<Input>>> = {},
 ) {
   const fields = useFields<Input, unknown, Output>({
     resolver: zodResolver(schema),
@@ -35,13 +38,19 @@ export function useForm<Input extends FieldValues, Output>(
   const [error, setError] = useState<unknown>();
   const saving = useRef(false);
 
+  function show(failure: unknown) {
+    const field = failure instanceof Refusal && refusedFields[failure.code];
+    if (!field) return setError(failure);
+    fields.setError(field, { type: 'refusal', message: failure.code }, { shouldFocus: true });
+  }
+
   async function submit() {
     if (saving.current) return;
     saving.current = true;
     setError(undefined);
     await fields
       .handleSubmit((values) => save(values))()
-      .catch(setError);
+      .catch(show);
     saving.current = false;
   }
 
@@ -73,7 +82,8 @@ export function useField<Input extends FieldValues>({
   const t = useT();
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: focusRef, value, onChange } = field;
-  const problem = fieldState.error && describeInvalid(t, fieldState.error.message ?? '');
+  const describe = fieldState.error?.type === 'refusal' ? describeRefusal : describeInvalid;
+  const problem = fieldState.error && describe(t, fieldState.error.message ?? '');
   return { focusRef, value, onChange, problem };
 }
 

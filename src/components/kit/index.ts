@@ -17,6 +17,7 @@ export { ListScreen } from './ListScreen';
 export { Loaded, Spinner } from './Loaded';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
+export { Panes } from './Panes';
 export { PickerField } from './PickerField';
 export { Prefilled } from './Prefilled';
 export { usePullToRefresh } from './refresh';

@@ -160,8 +160,6 @@ export const stock = {
     skuTooLong: 'Use 40 characters at most.',
     unitTooLong: 'Use 20 characters at most.',
     barcodeTooLong: 'Use 200 characters at most.',
-    sku_taken: '$t(stock.refusals.sku_taken)',
-    barcode_taken: '$t(stock.refusals.barcode_taken)',
   },
   incomplete: 'Not every product is on this phone yet. The rest comes as the signal allows.',
 };

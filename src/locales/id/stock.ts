@@ -160,8 +160,6 @@ export const stock = {
     skuTooLong: 'Paling banyak 40 karakter.',
     unitTooLong: 'Paling banyak 20 karakter.',
     barcodeTooLong: 'Paling banyak 200 karakter.',
-    sku_taken: '$t(stock.refusals.sku_taken)',
-    barcode_taken: '$t(stock.refusals.barcode_taken)',
   },
   incomplete: 'Belum semua produk ada di ponsel ini. Sisanya menyusul saat ada sinyal.',
 };

@@ -5,7 +5,7 @@ import { useOpen } from '@/hooks/navigation';
 import type { Story } from '@/hooks/shifts';
 import { useT } from '@/locales';
 import { CloseShiftButton } from './CloseShiftButton';
-import { ReasonSheet } from './ReasonSheet';
+import { ReasonSheet } from '@/components/ReasonSheet';
 
 /** What a manager can do to a shift, as the buttons of one line. */
 export function ShiftActions({ story }: { story: Story }) {

@@ -4,7 +4,7 @@ import { type Review, useMayCorrect, useReviewActions } from '@/hooks/correction
 import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
-import { ReasonSheet } from './ReasonSheet';
+import { ReasonSheet } from '@/components/ReasonSheet';
 
 /** An auto-close or a claim that waits for a manager, with the two ways to settle it. */
 export function ShiftReview({ review }: { review: Omit<Review, 'name'> }) {

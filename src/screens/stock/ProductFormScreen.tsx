@@ -19,13 +19,7 @@ import { useGoBack, useOpen } from '@/hooks/navigation';
 import { type Product, useArchiveProduct, useProduct, useSaveProduct } from '@/hooks/stock';
 import { useT } from '@/locales';
 import { grouped } from '@domain/amounts';
-import { Refusal } from '@domain/refusal';
 import { productForm } from '@domain/stock';
-
-const REFUSED_FIELDS: Record<string, 'sku' | 'barcode'> = {
-  sku_taken: 'sku',
-  barcode_taken: 'barcode',
-};
 
 function ArchiveButton({ product }: { product: Product }) {
   const t = useT();
@@ -70,7 +64,8 @@ function ProductForm({ product, barcode = '' }: { product?: Product; barcode?: s
       unitCost: grouped(product?.unitCost ?? ''),
       minQty: grouped(product?.minQty ?? ''),
     },
-    (values): Promise<void> => save(values).then(leave, showBesideField),
+    (values) => save(values).then(leave),
+    { sku_taken: 'sku', barcode_taken: 'barcode' },
   );
   const unit = useWatch({ control: form.control, name: 'unit' });
 
@@ -78,12 +73,6 @@ function ProductForm({ product, barcode = '' }: { product?: Product; barcode?: s
     toast(t('common.saved'));
     goBack();
     if (!product) open('product', { productId });
-  }
-
-  function showBesideField(error: unknown) {
-    const field = error instanceof Refusal && REFUSED_FIELDS[error.code];
-    if (!field) throw error;
-    form.fields.setError(field, { message: error.code }, { shouldFocus: true });
   }
 
   function takeBarcode(code: string) {

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Fill, useIsDesk } from '@/components/kit';
+import { Panes, useIsDesk } from '@/components/kit';
 import { useOpen } from '@/hooks/navigation';
-import { theme } from '@/theme';
 import { ProductScreen } from './ProductScreen';
 import { useStockSearch } from './stock-search';
 import { StockList } from './StockList';
@@ -18,19 +16,11 @@ export function StockScreen({ only }: { only?: 'low' }) {
   if (besideId && !chosenId) choose(besideId);
 
   return (
-    <Fill style={styles.panes}>
-      <Fill style={Boolean(besideId) && styles.list}>
-        <StockList
-          stock={stock}
-          onOpen={isDesk ? choose : (productId) => open('product', { productId })}
-        />
-      </Fill>
-      {besideId && <ProductScreen key={besideId} productId={besideId} />}
-    </Fill>
+    <Panes beside={besideId && <ProductScreen key={besideId} productId={besideId} />}>
+      <StockList
+        stock={stock}
+        onOpen={isDesk ? choose : (productId) => open('product', { productId })}
+      />
+    </Panes>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flexDirection: 'row' },
-  list: { maxWidth: theme.widths.form, borderRightWidth: 1, borderRightColor: theme.colors.border },
-});

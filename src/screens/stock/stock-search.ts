@@ -1,19 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useSettled } from '@/hooks/pages';
 import { type StockFilter, useStock } from '@/hooks/stock';
-
-const TYPING_PAUSE = 250;
 
 /** The stock, as narrowed by what the user has typed and chosen. */
 export function useStockSearch(only?: StockFilter['only']) {
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
+  const search = useSettled(typed);
   const [filter, setFilter] = useState<StockFilter>({ only });
   const stock = useStock(search, filter);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
 
   // The chips stay when a filter cannot be loaded, or there would be no way back from it.
   const [overview, setOverview] = useState(stock.firstPage);

@@ -1,4 +1,4 @@
-import { type Cell, shareWorkbook } from '@/device/workbook';
+import { type Column, shareWorkbook, table } from '@/device/workbook';
 import { type Product, type StockFilter, useWholeStock, type Warehouse } from '@/hooks/stock';
 import { useToday } from '@/hooks/time';
 import { useT } from '@/locales';
@@ -6,13 +6,6 @@ import { useFormat } from '@/locales/format';
 import { dayOf } from '@domain/time';
 import { movementTitle } from './MovementRow';
 import { stockFlag } from './StockBadge';
-
-type Column<Item> = [heading: string, cell: (item: Item) => Cell];
-
-const table = <Item>(items: Item[], columns: Column<Item>[]) => [
-  columns.map(([heading]) => heading),
-  ...items.map((item) => columns.map(([, cell]) => cell(item))),
-];
 
 const money = (rupiah: number | null) => (rupiah === null ? null : { rupiah });
 
