@@ -10,10 +10,14 @@ type Functions = Database['public']['Functions'];
 /** Writes answer `true`, so that an empty "OK" from a proxy never counts as saved. */
 export const saved = z.literal(true);
 
+/** A refusal comes as an answer when the server keeps a record of it, which an error would undo. */
+const recordedRefusal = z.object({ refusal: z.string() });
+
 function understood<T>(reply: z.ZodType<T>, data: unknown) {
   const parsed = reply.safeParse(nameFormerMembers(data));
-  if (!parsed.success) throw new Unreachable(parsed.error.message);
-  return parsed.data;
+  if (parsed.success) return parsed.data;
+  const code = recordedRefusal.safeParse(data).data?.refusal;
+  throw code ? new Refusal(code) : new Unreachable(parsed.error.message);
 }
 
 /** Calls a SQL function. Throws a Refusal, or Unreachable. */

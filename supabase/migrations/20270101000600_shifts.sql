@@ -36,6 +36,8 @@ create table public.shifts (
   end_reviewed boolean not null default false,
   -- It counts nowhere and blocks nothing. Only its history stays.
   voided boolean not null default false,
+  -- Begun on a payroll's last day, after it was finalized. The next payroll pays for it.
+  carried_over boolean not null default false,
 
   tracking public.tracking_mode not null,
   -- Only this phone records pings, so that a second one cannot bend the path.
@@ -59,6 +61,8 @@ create table public.shifts (
 create index on public.shifts (company_id, work_date);
 create index on public.shifts (company_id) where status = 'autoClosed' and not end_reviewed;
 create index on public.shifts (member_id, work_date);
+create index on public.shifts (project_id, work_date) include (member_id);
+create index on public.shifts (company_id, work_date) where carried_over;
 create index on public.shifts (company_id) where status = 'active';
 create index on public.shifts (member_id) where status = 'active';
 create index on public.shifts (member_id, clock_in_at) where not pings_deleted;

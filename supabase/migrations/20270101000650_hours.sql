@@ -1,3 +1,17 @@
+-- What is left of the unpaid break after the time between a day's shifts.
+create function private.unpaid_break(minutes integer, closed_seconds integer, first_in_to_last_out interval)
+returns integer
+language sql immutable
+return least(closed_seconds, greatest(
+  0, coalesce(minutes, 0) * 60 - (date_part('epoch', first_in_to_last_out)::integer - closed_seconds)
+));
+
+create function private.regular_seconds() returns integer
+language sql immutable
+return 8 * 3600;
+
+grant execute on function private.unpaid_break, private.regular_seconds to authenticated;
+
 -- Hours by member and day: the one source for attendance, payroll and project cost. Filter it by
 -- company_id or member_id, and by work_date.
 --   is_present                the day has a closed shift
@@ -39,13 +53,9 @@ from (
 ) d
 join public.companies c on c.id = d.company_id,
 lateral (
-  select least(d.closed_seconds, greatest(
-    0,
-    coalesce(c.unpaid_break_minutes, 0) * 60
-      - (date_part('epoch', d.last_out_at - d.first_in_at)::integer - d.closed_seconds)
-  )) as break_seconds
+  select private.unpaid_break(c.unpaid_break_minutes, d.closed_seconds, d.last_out_at - d.first_in_at) as break_seconds
 ) unpaid,
-lateral (select d.closed_seconds - unpaid.break_seconds - 8 * 3600 as seconds) beyond,
+lateral (select d.closed_seconds - unpaid.break_seconds - private.regular_seconds() as seconds) beyond,
 lateral (
   select greatest(0, beyond.seconds) as whole, greatest(0, beyond.seconds - d.unreviewed_seconds) as settled
 ) overtime;

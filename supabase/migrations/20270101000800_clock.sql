@@ -59,11 +59,15 @@ return (
   from private.corrected(ended_ms, sent_ms) ended
 );
 
--- A clock-out replaces somebody else's close only if it is earlier, and never a manager's correction.
+-- A clock-out replaces somebody else's close only if it is earlier. It never replaces a manager's
+-- correction, or an end that payroll has paid.
 create function private.takes_clock_out(shift public.shifts, ended timestamptz) returns boolean
-language sql immutable
-return not shift.end_reviewed
-  and (shift.status in ('active', 'closed') and shift.closed_by is null or ended <= shift.clock_out_at);
+language plpgsql set search_path = '' as $$
+begin
+  perform private.hold_off_payroll(shift.company_id);
+  return not shift.end_reviewed and not private.is_paid(shift.company_id, shift.work_date, shift.carried_over)
+    and (shift.status in ('active', 'closed') and shift.closed_by is null or ended <= shift.clock_out_at);
+end $$;
 
 create function public.clock_in(
   p_shift uuid, p_company uuid, p_at bigint, p_sent_at bigint, p_lat float8, p_lng float8,
@@ -106,6 +110,8 @@ begin
     perform private.refuse('already_clocked_in');
   elsif obstacle is not null then
     perform private.refuse('shift_overlaps');
+  elsif private.turn_away_late(p_shift, me, started, case when p_ended_at is not null then span.ended end) then
+    return private.commit_and_refuse('shift_after_payroll');
   end if;
 
   insert into public.shifts (

@@ -53,6 +53,7 @@ begin
     'closedBy', (select name from public.members where id = s.closed_by),
     'openedBy', (select name from public.members where id = s.opened_by),
     'voided', s.voided,
+    'isPaid', private.is_paid(s.company_id, s.work_date, s.carried_over),
     'endReviewed', s.end_reviewed,
     'claimedClockOutAt', (
       select private.ms(clock_out_at) from public.shift_claims where shift_id = s.id and settled_at is null

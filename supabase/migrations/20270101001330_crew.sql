@@ -66,6 +66,8 @@ begin
     perform private.refuse('crew_already_in');
   elsif obstacle is not null then
     perform private.refuse('time_taken');
+  elsif private.turn_away_late(p_shift, person, span.started, case when p_ended_at is not null then span.ended end) then
+    return private.commit_and_refuse('shift_after_payroll');
   end if;
 
   insert into public.shifts (

@@ -11,6 +11,8 @@ create table public.payroll_periods (
   -- Kept here, so that the history never sums payslips.
   payslip_count integer,
   total_net bigint,
+  -- Of the preview that was finalized.
+  fingerprint text,
   unique (id, company_id),
   check (num_nulls(finalized_at, finalized_by, payslip_count, total_net) = case status when 'draft' then 4 else 0 end),
   foreign key (finalized_by, company_id) references public.members (id, company_id),
@@ -71,10 +73,6 @@ create index on public.payslips (member_id);
 
 alter table public.advance_repayments
 add foreign key (payslip_id, company_id) references public.payslips (id, company_id);
-
--- Begun on a payroll's last day, after it was finalized. The next payroll pays for it.
-alter table public.shifts add carried_over boolean not null default false;
-create index on public.shifts (member_id, work_date) where carried_over;
 
 alter table public.payroll_periods enable row level security;
 alter table public.salary_adjustments enable row level security;
