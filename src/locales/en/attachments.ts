@@ -7,7 +7,11 @@ export const attachments = {
   remove: 'Remove {{name}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  deleteTitle: { photo: 'Delete this photo?', document: 'Delete {{name}}?' },
+  deleteTitle: {
+    photo: 'Delete this photo?',
+    document: 'Delete {{name}}?',
+    recording: 'Delete this recording?',
+  },
   deleteHelp: 'It is deleted for everyone, and cannot be brought back.',
   confirmDelete: 'Yes, delete',
   invalid: { tooManyFiles: 'Attach 10 files at most.' },

@@ -7,7 +7,11 @@ export const attachments = {
   remove: 'Hapus {{name}}',
   zoomIn: 'Perbesar',
   zoomOut: 'Perkecil',
-  deleteTitle: { photo: 'Hapus foto ini?', document: 'Hapus {{name}}?' },
+  deleteTitle: {
+    photo: 'Hapus foto ini?',
+    document: 'Hapus {{name}}?',
+    recording: 'Hapus rekaman ini?',
+  },
   deleteHelp: 'Ini akan terhapus untuk semua orang dan tidak bisa dikembalikan.',
   confirmDelete: 'Ya, hapus',
   invalid: { tooManyFiles: 'Lampirkan paling banyak 10 berkas.' },
