@@ -5,7 +5,14 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { acceptDocument, DOCUMENT_TYPES, MOST_FILES, type PickedFile } from '@domain/attachments';
+import {
+  acceptDocument,
+  contentTypeOf,
+  DOCUMENT_TYPES,
+  extensionOf,
+  MOST_FILES,
+  type PickedFile,
+} from '@domain/attachments';
 import { Refusal } from '@domain/refusal';
 import { newId } from './ids';
 import { shrinkPhoto } from './photos';
@@ -39,8 +46,10 @@ export const pickFrom = {
       unreadable,
     ),
 
-  async document() {
-    const { assets } = await getDocumentAsync({ type: [...DOCUMENT_TYPES.values()] });
+  async document(extensions = [...DOCUMENT_TYPES.keys()], wrongType = new Refusal('file_type')) {
+    const type = extensions.map((extension) => contentTypeOf(`.${extension}`));
+    const { assets } = await getDocumentAsync({ type });
+    if (assets?.some(({ name }) => !extensions.includes(extensionOf(name)))) throw wrongType;
     return (assets ?? []).map((asset): PickedFile => ({
       id: newId(),
       kind: 'document',

@@ -2,6 +2,7 @@ import { useMember } from '@/context/MemberProvider';
 import { useT } from '@/locales';
 import type { PageRequest } from '@/services/pages';
 import {
+  addProducts,
   archiveProduct,
   archiveWarehouse,
   fetchProduct,
@@ -9,6 +10,7 @@ import {
   fetchStock,
   fetchWarehouses,
   moveStock,
+  type NewProduct,
   reverseMovement,
   saveProduct,
   saveWarehouse,
@@ -71,6 +73,13 @@ export function useSaveProduct(productId?: string) {
   });
 }
 
+export function useAddProducts() {
+  const t = useT();
+  return useWrite((products: NewProduct[], { companyId }) =>
+    addProducts(products, companyId, t('stock.warehouses.first')),
+  );
+}
+
 export const useArchiveProduct = (id: string) =>
   useWrite((archived: boolean, { companyId }) => archiveProduct(archived, { id, companyId }));
 
@@ -85,13 +94,13 @@ export const useArchiveWarehouse = () =>
 export const useReverseMovement = () => useWrite(reverseMovement);
 
 /** Usage goes through the outbox. The other movements need the server. */
-export function useSaveMovement(taskId?: string) {
+export function useSaveMovement(taskId?: string, usageId?: string) {
   const { company } = useMember();
   const userId = useUserId();
   const move = useWrite(moveStock);
   return (form: MovementForm) =>
     form.type === 'usage'
-      ? recordUsage(userId, { ...form, taskId, companyId: company.id })
+      ? recordUsage(userId, { ...form, taskId, companyId: company.id }, usageId)
       : move(form).then(() => 'sent' as const);
 }
 

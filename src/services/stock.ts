@@ -68,6 +68,8 @@ interface Target {
   companyId: string;
 }
 
+export type NewProduct = ProductForm & { id: string };
+
 export type Usage = Target &
   Omit<MovementForm, 'type' | 'toWarehouseId'> & { at: number; taskId?: string };
 
@@ -116,6 +118,13 @@ export const saveProduct = (form: ProductForm, { id, companyId }: Target, firstW
       p_min_qty: form.minQty,
       p_first_warehouse: firstWarehouse,
     },
+    saved,
+  );
+
+export const addProducts = (products: NewProduct[], companyId: string, firstWarehouse: string) =>
+  rpc(
+    'add_products',
+    { p_company: companyId, p_products: products, p_first_warehouse: firstWarehouse },
     saved,
   );
 

@@ -14,8 +14,7 @@ const PATIENCE = 3 * SECOND;
  * Queues usage, and gives the server a moment to answer. A refusal that comes in that moment is
  * thrown, for the form that is still open. A later one waits in the outbox.
  */
-export async function recordUsage(userId: string, usage: Omit<Usage, 'id' | 'at'>) {
-  const id = newId();
+export async function recordUsage(userId: string, usage: Omit<Usage, 'id' | 'at'>, id = newId()) {
   await transact(async (tx) => {
     const at = (await readClock(tx)).now;
     await enqueue(tx, userId, { kind: 'usage', id, at, payload: { ...usage, id, at } });

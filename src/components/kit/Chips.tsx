@@ -8,7 +8,8 @@ import { Touch } from './Touch';
 
 interface ChipProps {
   label: string;
-  chosen: boolean;
+  /** Without it the chip is a plain button. */
+  chosen?: boolean;
   onPress: () => void;
   icon?: IconName;
 }
@@ -16,7 +17,12 @@ interface ChipProps {
 export function Chip({ label, chosen, onPress, icon }: ChipProps) {
   const color = chosen ? 'onPrimary' : 'body';
   return (
-    <Touch role="checkbox" aria-checked={chosen} onPress={onPress} style={styles.target}>
+    <Touch
+      role={chosen === undefined ? 'button' : 'checkbox'}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Inline gap={0.5} style={[styles.chip, chosen && styles.chosen]}>
         <Text kind="label" color={color} numberOfLines={1}>
           {label}
