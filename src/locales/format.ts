@@ -53,6 +53,8 @@ function formatter(language: Language, zone: Timezone) {
 
     stopwatch: (ms: number) => `${Math.floor(ms / HOUR)}:${moment('mm:ss')(ms)}`,
 
+    playTime: moment('m:ss'),
+
     distance: (metres: number) =>
       Math.round(metres) < 1000
         ? `${Math.round(metres)} m`

@@ -34,7 +34,7 @@ function UploadBadge({ file }: { file: QueuedFile }) {
   return <Badge icon="cloud-upload-outline" label={`${Math.floor(share * 100)}%`} />;
 }
 
-function StoredDocument({ file, detail }: { file: Attachment; detail: string }) {
+export function StoredDocument({ file, detail }: { file: Attachment; detail?: string }) {
   const t = useT();
   const [isOpening, setOpening] = useState(false);
 

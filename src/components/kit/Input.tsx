@@ -18,7 +18,7 @@ export function Input({ leading, trailing, invalid, round, style, ...props }: In
       gap={1}
       style={[
         inputStyles.box,
-        round && inputStyles.round,
+        round && (props.multiline ? { borderRadius: theme.radius.card } : inputStyles.round),
         focused && inputStyles.focused,
         invalid && inputStyles.invalid,
       ]}

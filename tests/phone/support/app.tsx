@@ -3,6 +3,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { useEffect, useImperativeHandle } from 'react';
 import { AppRegistry, Linking, View } from 'react-native';
 import { PASSWORD } from '../../../dev/supabase/access';
+import { audio } from './audio';
 import { hardwareModules, locationOf, newHardware } from './hardware';
 import { NETWORKS } from './network';
 
@@ -38,6 +39,7 @@ const modules = {
   },
   // The testing library would read an icon's glyph as part of its button's name.
   '@expo/vector-icons/Ionicons': () => null,
+  'expo-audio': audio(hardware),
   'expo-camera': {
     CameraView,
     useCameraPermissions: () => [{ granted: hardware.permissions.camera !== 'denied' }],
