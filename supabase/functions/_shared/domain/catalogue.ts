@@ -51,7 +51,7 @@ export const sortedProducts = (products: ProductRow[]) =>
     .map(({ row }) => productOf(row));
 
 /** Android reports a UPC-A code with 12 digits, and iOS as an EAN-13 with a leading 0. */
-function spellingsOf(code: string) {
+export function spellingsOf(code: string) {
   const upc = /^0?(\d{12})$/.exec(code)?.[1];
   return upc ? [upc, `0${upc}`] : [code];
 }
