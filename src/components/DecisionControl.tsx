@@ -60,7 +60,7 @@ interface Props {
 /** Approve and Reject for a pending request, or why the member may not decide it. */
 export function DecisionControl({ kind, id, right, amount, compact }: Props) {
   const t = useT();
-  const send = useDecide(kind, id);
+  const send = useDecide(kind, id, amount);
   const [asking, setAsking] = useState<'approve' | 'reject'>();
   const stopAsking = () => setAsking(undefined);
 

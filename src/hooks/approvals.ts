@@ -21,10 +21,10 @@ export const useLongestWaiting = () =>
 export const useApprovals = (search: string, kind?: ApprovalKind) =>
   usePagedList(['approvals', kind], search, (page) => fetchApprovals(page, kind));
 
-export function useDecide(kind: ApprovalKind, id: string) {
+export function useDecide(kind: ApprovalKind, id: string, amount?: number | null) {
   const client = useQueryClient();
   return useWrite((verdict: Verdict, { companyId }) =>
-    decide({ companyId, kind, id, ...verdict }).catch((error: unknown) => {
+    decide({ companyId, kind, id, amount, ...verdict }).catch((error: unknown) => {
       // Somebody else was first, so what the screen shows is out of date.
       if (error instanceof Refusal) void client.invalidateQueries();
       throw error;

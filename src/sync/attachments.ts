@@ -5,7 +5,7 @@ import type { AttachmentParent, PickedFile } from '@domain/attachments';
 import { Refusal } from '@domain/refusal';
 import type { Queued } from './kinds';
 import { storedName } from './kinds/attachment';
-import { enqueue } from './queue';
+import { enqueue, enqueueOrReplace } from './queue';
 
 export interface Attaching {
   parent: AttachmentParent;
@@ -29,7 +29,7 @@ export async function queueAttachments(
     await transact(async (tx) => {
       const at = (await readClock(tx)).now;
       const first = after?.(at);
-      if (first) await enqueue(tx, userId, first);
+      if (first) await enqueueOrReplace(tx, userId, first);
       for (const { id, kind, name, sizeBytes } of files) {
         const payload = { id, kind, name, sizeBytes, companyId, parent };
         await enqueue(tx, userId, { kind: 'attachment', id, at, after: first?.id, payload });

@@ -8,6 +8,13 @@ export const enqueue: (tx: Transaction, userId: string, item: Queued) => Promise
 export const keyOfItem = async (userId: string, id: string): Promise<OutboxKey | undefined> =>
   (await outboxKeys(userId)).find((key) => key.endsWith(`/${id}`));
 
+/** If an item with its id still waits, it takes that one's place, and what came after it still does. */
+export async function enqueueOrReplace(tx: Transaction, userId: string, item: Queued) {
+  const key = await keyOfItem(userId, item.id);
+  if (key) tx.set(key, item);
+  else await enqueue(tx, userId, item);
+}
+
 export async function queuedOfKind<Name extends KindName>(userId: string, ...names: Name[]) {
   const keys = (await outboxKeys(userId)).filter((key) => names.includes(kindOf(key) as Name));
   return (await readItems(keys)) as { key: OutboxKey; item: Queued<Name> }[];

@@ -1,4 +1,4 @@
-create type public.attachment_parent as enum ('assistantMessage', 'project', 'taskNote', 'report', 'leave');
+create type public.attachment_parent as enum ('assistantMessage', 'project', 'taskNote', 'report', 'expense', 'leave');
 create type public.attachment_kind as enum ('photo', 'document', 'recording');
 
 create table public.attachments (
@@ -30,6 +30,8 @@ begin
       select company_id, true, true from public.projects where id = parent and private.is_on_project(me, id);
     when 'taskNote', 'report' then return query
       select company_id, author_id = me.id, true from public.project_notes where id = parent and private.is_on_project(me, project_id);
+    when 'expense' then return query
+      select company_id, member_id = me.id, member_id = me.id and status in ('draft', 'rejected') from public.expenses e where id = parent and private.may_see_expense(me, e);
     when 'leave' then return query
       select company_id, true, false from public.leave_requests where id = parent and (member_id = me.id or 'leaveApprove' = any (me.permissions));
   end case;

@@ -23,6 +23,7 @@ returns table (part text, amount bigint)
 language plpgsql stable set search_path = '' as $$
 begin
   return query select 'materials', private.material_cost(project);
+  return query select 'expenses', private.expense_cost(project);
 end $$;
 
 create function private.project_cost(me public.members, project public.projects) returns json

@@ -2,12 +2,15 @@
 
 create view private.pending_approvals (kind, id, company_id, requester_id, needs, amount, requested_at, note, facts) as
 select 'leave'::text, * from private.pending_leave
+union all select 'expense', * from private.pending_expense
 union all select 'advance', * from private.pending_advance
 ;
 
 -- Its `news` is what the requester is to be told, or null when the decision only repeats itself.
+-- `p_amount` is what the decider saw. If the request has been changed since, nothing is decided.
 create function public.decide(
-  p_actor uuid, p_company uuid, p_kind text, p_id uuid, p_approve boolean, p_reason text default null
+  p_actor uuid, p_company uuid, p_kind text, p_id uuid, p_approve boolean, p_reason text default null,
+  p_amount bigint default null
 ) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -22,7 +25,11 @@ begin
   case p_kind
     when 'leave' then news := private.decide_leave(decider, p_id, p_approve, reason);
     when 'advance' then news := private.decide_advance(decider, p_id, p_approve, reason);
+    when 'expense' then news := private.decide_expense(decider, p_id, p_approve, reason);
   end case;
+  if (news ->> 'amount')::bigint <> p_amount then
+    perform private.refuse('request_changed');
+  end if;
   return json_build_object('news', news);
 end $$;
 

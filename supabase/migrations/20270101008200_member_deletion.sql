@@ -47,6 +47,8 @@ language sql set search_path = '' as $$
   delete from public.attachments where id in (select id from private.personal_attachments(member));
   delete from public.leave_requests where member_id = member and status <> 'approved';
   update public.leave_requests set note = null where member_id = member;
+  with unposted as (delete from public.expenses where member_id = member and approver_id is null returning id)
+  delete from public.spending_steps where subject_id in (select id from unposted) and company_id = company;
   delete from public.cash_advances where member_id = member and status in ('requested', 'rejected', 'cancelled');
   update public.cash_advances set note = null where member_id = member;
 

@@ -26,6 +26,7 @@ export const approvals = {
   refusals: {
     own_request: 'This is your own request, so someone else decides it.',
     above_threshold: 'This is above the approval threshold, so an admin decides it.',
+    request_changed: 'This was changed after you opened it. Look at it again.',
     already_decided: 'This request has already been decided or cancelled.',
   },
 };

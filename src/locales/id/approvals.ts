@@ -26,6 +26,7 @@ export const approvals = {
   refusals: {
     own_request: 'Ini pengajuan Anda sendiri, jadi orang lain yang memutuskan.',
     above_threshold: 'Nilainya di atas batas persetujuan, jadi admin yang memutuskan.',
+    request_changed: 'Isinya berubah setelah Anda buka. Periksa sekali lagi.',
     already_decided: 'Pengajuan ini sudah diputuskan atau dibatalkan.',
   },
 };

@@ -1,5 +1,6 @@
 import type { OutboxItem } from '@/db/outbox';
 import { attendanceKinds } from './attendance';
+import { expensesKinds } from './expenses';
 import { projectsKinds } from './projects';
 import { stockKinds } from './stock';
 import { clockKinds } from './clock';
@@ -10,6 +11,7 @@ const KINDS = {
   ...attendanceKinds,
   ...projectsKinds,
   ...stockKinds,
+  ...expensesKinds,
 };
 
 export type KindName = keyof typeof KINDS;

@@ -12,6 +12,7 @@ serveAction(decision, async (input, actor) => {
       p_company: input.companyId,
       p_kind: input.kind,
       p_id: input.id,
+      p_amount: input.amount ?? undefined,
       p_approve: input.approve,
       p_reason: input.approve ? undefined : input.reason,
     }),

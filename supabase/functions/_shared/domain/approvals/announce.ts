@@ -11,18 +11,23 @@ const answer = z.object({
 
 const APPROVED: Words = { en: 'approved', id: 'disetujui' };
 const REJECTED: Words = { en: 'rejected', id: 'ditolak' };
+const VOIDED: Words = { en: 'voided', id: 'dibatalkan' };
 const REASON: Words = { en: 'Reason', id: 'Alasan' };
 
 const inBoth = (write: (language: keyof Words) => string) => ({ en: write('en'), id: write('id') });
 
 /** Tells the requester, given what the database answered to the decision. */
-export async function announce(sender: NotificationSender, decision: Decision, answered: unknown) {
+export async function announce(
+  sender: NotificationSender,
+  decision: Decision,
+  answered: unknown,
+  outcome = decision.approve ? APPROVED : REJECTED,
+) {
   const { news } = answer.parse(answered);
   if (!news) return;
 
   const kind = APPROVAL_KINDS[decision.kind];
   const { subject, summary } = kind.describe(news.facts);
-  const outcome = decision.approve ? APPROVED : REJECTED;
 
   await sender.send(
     news.requesterId,
@@ -36,3 +41,10 @@ export async function announce(sender: NotificationSender, decision: Decision, a
     { link: kind.link(decision.id) },
   );
 }
+
+/** The same for an approval that was voided. */
+export const announceVoid = (
+  sender: NotificationSender,
+  voided: Omit<Decision, 'approve'> & { reason: string },
+  answered: unknown,
+) => announce(sender, { ...voided, approve: false }, answered, VOIDED);

@@ -18,7 +18,13 @@ export type RequestStep = z.output<typeof requestStep>;
 
 export const rejectionForm = z.object({ reason: requiredText });
 
-const request = z.object({ companyId: z.guid(), kind: approvalKindName, id: z.guid() });
+const request = z.object({
+  companyId: z.guid(),
+  kind: approvalKindName,
+  id: z.guid(),
+  /** As the decider saw it. */
+  amount: z.int().nullish(),
+});
 
 const verdict = z.discriminatedUnion('approve', [
   z.object({ approve: z.literal(true) }),

@@ -1,2 +1,3 @@
 export { advance } from './advance.ts';
+export { expense } from './expense.ts';
 export { leave } from './leave.ts';
