@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { type Color, theme } from '@/theme';
+import { rupiahText } from '@domain/amounts';
 import { Inline } from './layout';
 import { Text } from './Text';
 
@@ -22,6 +23,16 @@ export function Fact({
         {value}
       </Text>
     </Inline>
+  );
+}
+
+/** The one amount that matters on a screen. A long one is set smaller, to stay on one line. */
+export function BigAmount({ amount, color }: { amount: number; color?: Color }) {
+  const text = rupiahText(amount);
+  return (
+    <Text kind={text.length > 14 ? 'title' : 'figure'} color={color} maxFontSizeMultiplier={1.1}>
+      {text}
+    </Text>
   );
 }
 

@@ -7,7 +7,7 @@ export { Chip, Chips } from './Chips';
 export { ChoiceField, ChoiceSheet } from './Choices';
 export { DateField } from './DateField';
 export { Empty } from './Empty';
-export { Bar, Fact } from './Facts';
+export { Bar, BigAmount, Fact } from './Facts';
 export { Figures } from './Figures';
 export { SubmitButton, useForm } from './form';
 export { FormScreen } from './FormScreen';
