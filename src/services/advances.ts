@@ -5,6 +5,7 @@ import {
   advanceStatus,
   type AdvanceVoid,
 } from '@domain/advances';
+import { decisionRight, requestStep } from '@domain/approvals/decision';
 import { invoke, rpc, saved } from './call';
 import { pageArgs, type PageRequest } from './pages';
 
@@ -35,6 +36,23 @@ const book = z.object({
   items: z.array(bookEntry),
 });
 
+const advanceDetail = advance.extend({
+  member: debtor.omit({ owed: true }),
+  /** Why it was rejected or voided. */
+  reason: z.string().nullable(),
+  steps: z.record(z.string(), requestStep.nullable()),
+  standing,
+  /** Null, with no repayments, for those who do not see the member's pay. */
+  earned: z.number().nullable(),
+  repayments: z.array(
+    z.object({ payslipId: z.string(), from: z.string(), to: z.string(), amount: z.number() }),
+  ),
+  decisionRight,
+  mayCancel: z.boolean(),
+  mayVoid: z.boolean(),
+});
+
+export type Advance = z.output<typeof advanceDetail>;
 export type BookEntry = z.output<typeof bookEntry>;
 export type Standing = z.output<typeof standing>;
 
@@ -50,6 +68,9 @@ export const fetchAdvances = (page: PageRequest, status?: AdvanceStatus) =>
 
 export const fetchAdvanceBook = (page: PageRequest, memberId: string) =>
   rpc('member_advances', { ...pageArgs(page), p_member: memberId }, book);
+
+export const fetchAdvance = (companyId: string, id: string) =>
+  rpc('advance_detail', { p_company: companyId, p_id: id }, advanceDetail);
 
 export const fetchAdvanceMembers = (companyId: string) =>
   rpc(

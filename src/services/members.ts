@@ -4,7 +4,7 @@ import type { Access, Invitation, MemberTarget, Wage } from '@domain/members';
 import { ROLES } from '@domain/permissions';
 import { invoke, rpc, saved } from './call';
 
-const wage = z.object({ from: z.string(), daily: z.number(), overtimeHourly: z.number() });
+export const wage = z.object({ from: z.string(), daily: z.number(), overtimeHourly: z.number() });
 
 const listedMember = z.object({
   id: z.string(),

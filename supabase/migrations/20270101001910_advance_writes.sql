@@ -62,13 +62,6 @@ create function private.owed_by(company uuid, member uuid) returns bigint
 language sql stable
 return coalesce((select balance from private.advance_balances where company_id = company and member_id = member), 0);
 
-create view private.pending_advance as
-select a.id, a.company_id, a.member_id as requester_id, 'advanceApprove'::public.permission as needs,
-  a.amount, a.requested_at, a.note, json_build_object('owed', private.owed_by(a.company_id, a.member_id)) as facts
-from public.cash_advances a
-join public.members m on m.id = a.member_id
-where a.status = 'requested' and m.active;
-
 create function private.decide_advance(decider public.members, request_id uuid, approve boolean, reason text)
 returns json
 language plpgsql set search_path = '' as $$

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from './company';
 
 /** Asks for an advance, and gives the request's id. */
 export async function askAdvance(member, amount, differences = {}) {
@@ -32,3 +33,12 @@ export async function giveAdvance(approver, member, amount) {
 
 export const voidAdvance = (member, id, reason = 'Salah orang') =>
   member.invoke('void-advance', { companyId: member.companyId, id, reason });
+
+export const advanceOf = (member, id) =>
+  member.call('advance_detail', { p_company: member.companyId, p_id: id });
+
+export const cashOf = (id) =>
+  sql(
+    'select direction, amount, category, date::text, note from cash_entries where source_id = $1 order by created_at',
+    id,
+  );

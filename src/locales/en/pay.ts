@@ -1,1 +1,21 @@
-export const pay = {};
+export const pay = {
+  title: 'My pay',
+  earned: 'Earned so far',
+  since: 'Since {{date}}, before deductions',
+  nothingYet: 'Each day counts here once you clock out.',
+  nothingSincePayday: 'Earlier days are on your payslips. New ones count once you clock out.',
+  seeDays: 'See day by day',
+  breakdown: 'Pay breakdown',
+  uncounted: {
+    unsent: 'A shift is still on this phone. It counts once it is sent.',
+    noWage: 'Some days have no wage set. They count once the admin sets it.',
+    overtime: 'A shift had no clock-out. Its overtime counts once a manager confirms it.',
+    active: 'Your current shift counts once you clock out.',
+  },
+  noWage: 'No wage set yet',
+  noWageHelp: 'The company’s admin sets it.',
+  payslips: 'Payslips',
+  noPayslips: 'No payslips yet',
+  noPayslipsHelp: 'One appears here every payday.',
+  paidIn: 'Total for {{year}}',
+};

@@ -1,0 +1,28 @@
+create function pg_temp.advance(
+  who text, amount bigint, days_ago integer, status public.advance_status, note text, reason text default null
+) returns void
+language plpgsql as $$
+declare
+  advance uuid := pg_temp.id('advance-' || who || days_ago);
+  asked timestamptz := private.day_start(pg_temp.today() - days_ago, 'WIB') + interval '12h'
+    + pg_temp.chance(who || days_ago) * interval '1h';
+  decider public.members := (
+    select m from public.members m where id = pg_temp.id(case when amount > 1000000 then 'hendra' else 'ratna' end)
+  );
+begin
+  insert into public.cash_advances (id, company_id, member_id, amount, note, requested_at)
+  values (advance, pg_temp.id('company'), pg_temp.id(who), amount, note, asked);
+  if status <> 'requested' then
+    perform private.decide_advance(decider, advance, status = 'approved', reason);
+    update public.cash_advances set decided_at = asked + interval '170 minutes' where id = advance;
+    update public.cash_entries set date = pg_temp.today() - days_ago, created_at = asked + interval '170 minutes'
+    where source_id = advance;
+  end if;
+end $$;
+
+-- The first payroll repays these.
+select
+  pg_temp.advance('siti', 400000, 37, 'approved', 'Seragam dan buku sekolah anak'),
+  pg_temp.advance('budi', 750000, 36, 'approved', 'Bayar kontrakan'),
+  pg_temp.advance('togar', 300000, 34, 'approved', 'Kirim ke kampung'),
+  pg_temp.advance('yanto', 200000, 33, 'approved', null);
