@@ -1,6 +1,5 @@
 import { useMember } from '@/context/MemberProvider';
 import { useT } from '@/locales';
-import type { PageRequest } from '@/services/pages';
 import {
   addProducts,
   archiveProduct,
@@ -21,11 +20,9 @@ import type { MovementForm, ProductForm } from '@domain/stock';
 import { useUserId } from './clock';
 import { useRead, useWrite } from './data';
 import { useUnsent } from './outbox';
-import { usePagedList } from './pages';
+import { useAllPages, usePagedList } from './pages';
 
 export type { Movement, Product, StockFilter, StockPage, Warehouse } from '@/services/stock';
-
-const EXPORT_PAGE = 500;
 
 export const useStock = (search: string, filter: StockFilter) =>
   usePagedList(['stock', filter], search, (page) => fetchStock(page, filter));
@@ -42,20 +39,7 @@ export const useWarehouses = () => useRead(['warehouses'], fetchWarehouses);
 
 /** Whole lists, for an export. */
 export function useWholeStock() {
-  const { company } = useMember();
-
-  async function allPages<Item extends { id: string }>(
-    search: string,
-    load: (page: PageRequest) => Promise<{ items: Item[] }>,
-  ) {
-    const byId = new Map<string, Item>();
-    for (let offset = 0; ; offset += EXPORT_PAGE) {
-      const { items } = await load({ companyId: company.id, search, offset, limit: EXPORT_PAGE });
-      items.forEach((item) => byId.set(item.id, item));
-      if (items.length < EXPORT_PAGE) return [...byId.values()];
-    }
-  }
-
+  const allPages = useAllPages();
   return {
     products: (search: string, filter: StockFilter) =>
       allPages(search, (page) => fetchStock(page, filter)),

@@ -1,4 +1,4 @@
-create type public.attachment_parent as enum ('assistantMessage', 'project', 'taskNote', 'report', 'expense', 'leave');
+create type public.attachment_parent as enum ('assistantMessage', 'project', 'taskNote', 'report', 'expense', 'leave', 'invoice');
 create type public.attachment_kind as enum ('photo', 'document', 'recording');
 
 create table public.attachments (
@@ -34,6 +34,8 @@ begin
       select company_id, member_id = me.id, member_id = me.id and status in ('draft', 'rejected') from public.expenses e where id = parent and private.may_see_expense(me, e);
     when 'leave' then return query
       select company_id, true, false from public.leave_requests where id = parent and (member_id = me.id or 'leaveApprove' = any (me.permissions));
+    when 'invoice' then return query
+      select company_id, true, true from public.invoices where id = parent and 'finance' = any (me.permissions);
   end case;
 end $$;
 

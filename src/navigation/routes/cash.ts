@@ -1,3 +1,23 @@
+import { CashEntriesScreen } from '@/screens/cash/CashEntriesScreen';
+import { CashEntryFormScreen } from '@/screens/cash/CashEntryFormScreen';
+import { CashFlowScreen } from '@/screens/cash/CashFlowScreen';
 import type { RouteTable } from './route';
 
-export const cashRoutes = {} satisfies RouteTable;
+const needs = ['finance'] as const;
+
+export const cashRoutes = {
+  cashFlow: {
+    path: 'cash',
+    title: 'cash.title',
+    screen: CashFlowScreen,
+    needs,
+    module: { icon: 'bar-chart' },
+  },
+  cashEntries: {
+    path: 'cash/entries',
+    title: 'cash.entries.title',
+    screen: CashEntriesScreen,
+    needs,
+  },
+  newCashEntry: { path: 'cash/new', title: 'cash.form.title', screen: CashEntryFormScreen, needs },
+} satisfies RouteTable;

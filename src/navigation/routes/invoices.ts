@@ -1,3 +1,47 @@
+import {
+  EditInvoiceScreen,
+  NewBillScreen,
+  NewInvoiceScreen,
+} from '@/screens/invoices/InvoiceFormScreen';
+import { BillScreen, InvoiceScreen } from '@/screens/invoices/InvoiceScreen';
+import { BillsScreen, InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
 import type { RouteTable } from './route';
 
-export const invoicesRoutes = {} satisfies RouteTable;
+const needs = ['finance'] as const;
+
+export const invoicesRoutes = {
+  invoices: {
+    path: 'invoices',
+    title: 'invoices.invoice.title',
+    screen: InvoicesScreen,
+    needs,
+    module: { icon: 'document-text' },
+  },
+  newInvoice: {
+    path: 'invoices/new',
+    title: 'invoices.invoice.add',
+    screen: NewInvoiceScreen,
+    needs,
+  },
+  invoice: {
+    path: 'invoices/:invoiceId',
+    title: 'invoices.invoice.one',
+    screen: InvoiceScreen,
+    needs,
+  },
+  editInvoice: {
+    path: 'invoices/:invoiceId/edit',
+    title: 'common.edit',
+    screen: EditInvoiceScreen,
+    needs,
+  },
+  bills: {
+    path: 'bills',
+    title: 'invoices.bill.title',
+    screen: BillsScreen,
+    needs,
+    module: { icon: 'file-tray-full' },
+  },
+  newBill: { path: 'bills/new', title: 'invoices.bill.add', screen: NewBillScreen, needs },
+  bill: { path: 'bills/:invoiceId', title: 'invoices.bill.one', screen: BillScreen, needs },
+} satisfies RouteTable;

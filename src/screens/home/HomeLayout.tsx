@@ -6,6 +6,7 @@ import { useRefreshAll } from '@/hooks/data';
 import { useT } from '@/locales';
 import { ApprovalsCard } from '@/screens/approvals/ApprovalsCard';
 import { TodayCard } from '@/screens/attendance/TodayCard';
+import { MoneyCard } from '@/screens/cash/MoneyCard';
 import type { ClockParts } from '@/screens/clock/DayCard';
 import { InboxBell } from '@/screens/inbox/InboxBell';
 import { MyTasksCard } from '@/screens/projects/MyTasksCard';
@@ -31,6 +32,7 @@ export function HomeLayout({ card, action, children }: ClockParts) {
       {seesCrew && <CrewCard />}
       <TodayCard />
       <ApprovalsCard />
+      <MoneyCard />
     </>
   );
   const own = (
