@@ -63,8 +63,9 @@ select throws_ok($$ select pg_temp.report('mine') $$, 'shift_not_found', 'or rep
 select throws_ok($$ select clock_out(pg_temp.id('mine'), 1, 1) $$, 'shift_not_found', 'or clocks them out');
 select throws_ok($$ select auto_close_shifts() $$, '42501', null, 'or runs the auto-close');
 select throws_ok($$ select find_invited_login(pg_temp.id('admin'), pg_temp.id('ours'), 'x') $$, '42501', null, 'or looks up logins');
+select pg_temp.act_as('manager');
 select pg_temp.clock_in('own');
-select throws_ok($$ select close_shift(pg_temp.id('own')) $$, 'own_attendance', 'or closes their own shift as a manager');
+select throws_ok($$ select close_shift(pg_temp.id('own')) $$, 'own_attendance', 'a manager does not close their own shift');
 
 select pg_temp.act_as('worker');
 select throws_ok($$ select shift_story(pg_temp.id('theirs to work')) $$, 'shift_not_found', 'a worker gets no colleague''s story');
