@@ -1,6 +1,7 @@
-import { createClient, type PostgrestSingleResponse } from '@supabase/supabase-js';
+import { createClient } from '@supabase/supabase-js';
 import type { Database } from './domain/database.types.ts';
-import { refusalFromDatabase } from './domain/refusal.ts';
+
+export { resultOf } from './result.ts';
 
 export function clientWithKey(key: string, headers: Record<string, string> = {}) {
   return createClient<Database>(Deno.env.get('SUPABASE_URL')!, key, {
@@ -16,9 +17,3 @@ export function clientOf(request: Request) {
 }
 
 export const service = clientWithKey(Deno.env.get('SUPABASE_SERVICE_ROLE_KEY')!);
-
-export async function resultOf<T>(call: PromiseLike<PostgrestSingleResponse<T>>): Promise<T> {
-  const { data, error } = await call;
-  if (error) throw refusalFromDatabase(error) ?? new Error(error.message);
-  return data;
-}
