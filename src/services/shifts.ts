@@ -42,6 +42,8 @@ const shiftStory = z.object({
   claimedClockOutAt: z.number().nullable(),
   voided: z.boolean(),
   endReviewed: z.boolean(),
+  /** Its payroll is finalized, so nothing changes it. */
+  isPaid: z.boolean(),
   edits: z.array(shiftEdit),
   pathAccess: z.enum(['shown', 'hidden', 'deleted']),
   trackingChanges: z.array(z.object({ at: z.number(), mode: trackingMode })),

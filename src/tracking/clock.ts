@@ -16,6 +16,7 @@ import { type Fix, isPrecise } from '@domain/tracking/fix';
 import { memoryAfter } from '@domain/tracking/ping-rule';
 import { deviceId, withActiveShift } from './active-shift';
 import { trackingModeFor } from './mode';
+import { withEnd } from './unsent-shift';
 
 export interface ClockInRequest {
   companyId: string;
@@ -89,8 +90,7 @@ export const clockOut = (current: Fix | null) =>
     const fix = [current, isFresh ? tracked : null].find((each) => each && isPrecise(each)) ?? null;
 
     const unsent = (await queuedOfKind(userId, 'clockIn')).find(({ item }) => item.id === shift.id);
-    if (unsent)
-      tx.set(unsent.key, { ...unsent.item, payload: { ...unsent.item.payload, endedAt: at } });
+    if (unsent) tx.set(unsent.key, withEnd(unsent.item, at));
 
     await enqueue(tx, userId, {
       kind: 'clockOut',

@@ -5,6 +5,7 @@ import type { Crew, CrewPerson } from '@/services/crew';
 import type { Queued } from '@/sync/kinds';
 import { enqueue, queuedOfKind } from '@/sync/queue';
 import type { Fix } from '@domain/tracking/fix';
+import { withEnd } from './unsent-shift';
 
 interface Foreman {
   userId: string;
@@ -42,8 +43,7 @@ export const clockCrewOut = (
       return [{ kind: 'crewClockOut', id: newId(), at, after: shift.id, payload }];
     });
     for (const { key, item } of await queuedOfKind(userId, 'crewClockIn')) {
-      if (items.some(({ after }) => after === item.id))
-        tx.set(key, { ...item, payload: { ...item.payload, endedAt: at } });
+      if (items.some(({ after }) => after === item.id)) tx.set(key, withEnd(item, at));
     }
     for (const item of items) await enqueue(tx, userId, item);
     return items;

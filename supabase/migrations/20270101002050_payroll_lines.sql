@@ -1,4 +1,5 @@
--- Shifts whose hours are not known yet: those that run, and those that wait for a manager.
+-- Shifts whose hours are not known yet: those that wait for a manager and, once the period's last day
+-- has come, those that still run.
 create function private.unsettled_shifts(period public.payroll_periods, paid_until date)
 returns table (id uuid, member_id uuid, clock_in_at timestamptz, ended_at timestamptz, claimed_end timestamptz, is_active boolean)
 language sql stable as $$
@@ -6,6 +7,7 @@ language sql stable as $$
   from (
     select id, member_id, clock_in_at, ended_at, null as claimed_end, true as is_active, work_date
     from private.shifts_now where company_id = period.company_id and status = 'active' and status_now = 'active'
+      and period.to_date <= private.company_today(period.company_id)
     union all
     select id, member_id, clock_in_at, ended_at, claimed_end, false, coalesce(
       (select work_date from public.shifts where id = r.id),

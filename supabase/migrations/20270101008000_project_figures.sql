@@ -24,6 +24,9 @@ language plpgsql stable set search_path = '' as $$
 begin
   return query select 'materials', private.material_cost(project);
   return query select 'expenses', private.expense_cost(project);
+  if me.permissions && '{payroll,finance}' then
+    return query select 'labour', private.labour_cost(me.company_id, project);
+  end if;
 end $$;
 
 create function private.project_cost(me public.members, project public.projects) returns json

@@ -47,8 +47,36 @@ export const paperTotals = (lines: Lines) =>
     ${lines.map(({ label, value }) => value && html`<p><span>${label}</span><span>${value}</span></p>`)}
   </div>`;
 
-/** An A4 document under the company's letterhead, for `sharePdf`. */
-export const paperPage = ({ company, title, reference, stamp, facts, body }: Page) =>
+const article = ({ company, title, reference, stamp, facts, body }: Page) =>
+  html`<article>
+    <header>
+      <div>
+        <strong>${company.name}</strong>
+        ${company.npwp && html`<p>NPWP ${npwpText(company.npwp)}</p>`}
+      </div>
+      <div>
+        <h1>${title}</h1>
+        <p>${reference}</p>
+        ${stamp && html`<p class="stamp ${stamp.tone}">${stamp.label}</p>`}
+      </div>
+    </header>
+    <main>
+      <dl>
+        ${facts.map(
+          ({ label, value }) =>
+            value &&
+            html`<div>
+              <dt>${label}</dt>
+              <dd>${value}</dd>
+            </div>`,
+        )}
+      </dl>
+      ${body}
+    </main>
+  </article>`;
+
+/** An A4 document under the company's letterhead, for `sharePdf`. Each page starts a new sheet. */
+export const paperPage = (...pages: Page[]) =>
   html`<!doctype html>
     <html lang="${i18n.language}">
       <head>
@@ -58,33 +86,10 @@ export const paperPage = ({ company, title, reference, stamp, facts, body }: Pag
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
-        <title>${title} ${reference}</title>
+        <title>${pages[0]?.title} ${pages[0]?.reference}</title>
         ${styles}
       </head>
       <body>
-        <header>
-          <div>
-            <strong>${company.name}</strong>
-            ${company.npwp && html`<p>NPWP ${npwpText(company.npwp)}</p>`}
-          </div>
-          <div>
-            <h1>${title}</h1>
-            <p>${reference}</p>
-            ${stamp && html`<p class="stamp ${stamp.tone}">${stamp.label}</p>`}
-          </div>
-        </header>
-        <main>
-          <dl>
-            ${facts.map(
-              ({ label, value }) =>
-                value &&
-                html`<div>
-                  <dt>${label}</dt>
-                  <dd>${value}</dd>
-                </div>`,
-            )}
-          </dl>
-          ${body}
-        </main>
+        ${pages.map(article)}
       </body>
     </html>`.markup;

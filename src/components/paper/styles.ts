@@ -18,6 +18,7 @@ export const styles = new Html(`<style>
   }
   h1, h2, strong, dd { color: ${colors.heading}; }
   h2 { font-size: 11pt; margin-bottom: 4pt; break-after: avoid; }
+  article + article { break-before: page; }
   main > * { margin-top: 22pt; }
   small, dt, thead th { font-size: 8.5pt; font-weight: normal; color: ${colors.hint}; }
 

@@ -58,7 +58,13 @@ function History({ memberId, wages }: { memberId: string; wages: Wage[] }) {
   );
 }
 
-function WageForm({ memberId, name, firstDay, wages }: WageHistory & { memberId: string }) {
+interface Props {
+  memberId: string;
+  /** A day that has no wage yet. */
+  from?: string;
+}
+
+function WageForm({ memberId, from: unpricedDay, name, firstDay, wages }: WageHistory & Props) {
   const t = useT();
   const today = useToday();
   const current = wages.find(({ from }) => from <= today);
@@ -66,7 +72,7 @@ function WageForm({ memberId, name, firstDay, wages }: WageHistory & { memberId:
     wageForm,
     {
       // A first wage covers the days already worked.
-      from: current ? today : firstDay,
+      from: unpricedDay ?? (current ? today : firstDay),
       daily: grouped(current?.daily ?? ''),
       overtimeHourly: grouped(current?.overtimeHourly ?? ''),
     },
@@ -95,11 +101,11 @@ function WageForm({ memberId, name, firstDay, wages }: WageHistory & { memberId:
   );
 }
 
-export function WageScreen({ memberId }: { memberId: string }) {
+export function WageScreen({ memberId, from }: Props) {
   const t = useT();
   return (
     <Prefilled title={t('members.wages.one')} query={useWageHistory(memberId)}>
-      {(history) => <WageForm memberId={memberId} {...history} />}
+      {(history) => <WageForm memberId={memberId} from={from} {...history} />}
     </Prefilled>
   );
 }

@@ -16,6 +16,7 @@ import { type Queued, useOutboxActions } from '@/hooks/outbox';
 import { describeRefusal, useT } from '@/locales';
 import { useFormat } from '@/locales/format';
 import { theme } from '@/theme';
+import { SHIFT_AFTER_PAYROLL } from '@domain/payroll';
 import { lookOf } from './looks';
 
 export function UnsentItem({ item }: { item: Queued }) {
@@ -26,6 +27,8 @@ export function UnsentItem({ item }: { item: Queued }) {
   const [sheet, setSheet] = useState<'edit' | 'discard'>();
   const close = () => setSheet(undefined);
   const { icon, title, detail, Editor } = lookOf(item);
+  // Payroll already has the hours of a shift that came too late for it.
+  const losesHours = item.kind === 'clockIn' && item.refusal !== SHIFT_AFTER_PAYROLL;
 
   return (
     <Card gap={0} style={{ paddingVertical: theme.space(0.5) }}>
@@ -68,7 +71,7 @@ export function UnsentItem({ item }: { item: Queued }) {
       {sheet === 'discard' && (
         <ConfirmSheet
           title={t('outbox.discardTitle')}
-          text={t(item.kind === 'clockIn' ? 'outbox.discardShiftHelp' : 'outbox.discardHelp')}
+          text={t(losesHours ? 'outbox.discardShiftHelp' : 'outbox.discardHelp')}
           action={{ label: t('outbox.confirmDiscard'), onPress: () => discard(item) }}
           onClose={close}
         />

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button, ConfirmSheet } from '@/components/kit';
-import { type Story, useCloseShift } from '@/hooks/shifts';
+import { useCloseShift } from '@/hooks/shifts';
 import { useT } from '@/locales';
 
-export function CloseShiftButton({ story }: { story: Story }) {
+export function CloseShiftButton({ story }: { story: { id: string; member: { name: string } } }) {
   const t = useT();
   const closeShift = useCloseShift();
   const [isAsking, setAsking] = useState(false);

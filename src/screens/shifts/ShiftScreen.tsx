@@ -21,7 +21,7 @@ export function ShiftScreen({ shiftId }: { shiftId: string }) {
   const format = useFormat();
   const me = useMember();
   const { query, story } = useShiftStory(shiftId);
-  const mayCorrect = useMayCorrect(story?.member.id) && !story?.voided;
+  const mayCorrect = useMayCorrect(story?.member.id) && !story?.voided && !story?.isPaid;
   const refreshControl = usePullToRefresh(query);
   const [position, setPosition] = useState(1);
   const [expanded, setExpanded] = useState(false);

@@ -36,6 +36,9 @@ export const StoryFacts = memo(function StoryFacts({ story }: { story: Story }) 
           },
         ]}
       />
+      {story.isPaid && !story.voided && (
+        <Notice title={t('payroll.paidShift')} text={t('payroll.paidShiftHelp')} />
+      )}
       {needsReview && <ShiftReview review={{ ...story, memberId: story.member.id }} />}
       {tracking === 'noPhone' && <Notice text={t('shifts.noPhone', { name: story.openedBy })} />}
       {isOff && tracking !== 'noPhone' && (

@@ -14,6 +14,9 @@ export const isObstacle = (concern: Concern) => OBSTACLES.some((each) => each ==
 
 export const SHORT_DAY_SECONDS = 4 * 3600;
 
+/** The refusal of a shift whose day is paid. The server keeps its times all the same. */
+export const SHIFT_AFTER_PAYROLL = 'shift_after_payroll';
+
 export const finalization = z.object({
   companyId: z.guid(),
   periodId: z.guid(),
