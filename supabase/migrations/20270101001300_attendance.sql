@@ -39,7 +39,14 @@ language sql stable as $$
       when h.is_present then 'present'
       when a.due_at is null and date_part('isodow', d.day)::smallint <> all (m.working_days) then 'off'
       when away.kind is not null then 'leave'
-      when a.due_at > now() or a.due_at is null and d.day >= m.today then 'notInYet'
+      when a.due_at > now() or a.due_at is null and d.day >= m.today then case
+        -- Last night's shift is still running, so they are not missing.
+        when d.day = m.today and m.id in (
+          select member_id from private.shifts_now
+          where company_id = company and status = 'active' and status_now = 'active'
+        ) then 'onShift'::public.attendance_status
+        else 'notInYet'
+      end
       when a.due_at is null and d.day = m.joined_on then 'off'
       -- They came to a night shift after midnight, which counts on the next day.
       when a.due_at is not null and exists (
@@ -100,7 +107,10 @@ begin
     'overtimeSeconds', coalesce(h.overtime_seconds, 0),
     'pendingOvertimeSeconds', coalesce(h.pending_overtime_seconds, 0),
     'openTasks', (select count(*) from public.tasks where assignee_id = m.id and status <> 'done'),
-    'shifts', public.shift_history(m.id, p_day, p_day, p_with_voided => true),
+    'shifts', public.shift_history(
+      m.id, case when a.status = 'onShift' and a.first_in_at is null then p_day - 1 else p_day end, p_day,
+      p_with_voided => true
+    ),
     'assignments', (
       select coalesce(json_agg(json_build_object(
         'id', planned.id, 'projectId', p.id, 'project', p.name,
@@ -144,7 +154,7 @@ begin
         array_agg(day - first_day + 1) as days, array_agg(status) as statuses,
         array_agg(closed_seconds) as worked, array_agg(overtime_seconds) as overtime
       from private.attendance(p_company, first_day, last_day)
-      where status <> 'off'
+      where status <> 'off' and (status <> 'onShift' or first_in_at is not null)
       group by member_id
     ) person
   );

@@ -63,6 +63,23 @@ describe.each([
     expect(await statusOn('2036-03-02')).toBe('onShift');
   });
 
+  test('somebody still on last night’s shift is not missing today, and has no second day', async () => {
+    const today = dayOf(Date.now(), timezone);
+    const day = { p_company: company.id, p_day: today };
+    await establish(company, [1, 2, 3, 4, 5, 6, 7]);
+    const id = await clockIn(worker, Date.now());
+    await sql('update shifts set work_date = $2 where id = $1', id, dayAfter(today, -1));
+
+    expect(await statusOn(today)).toBe('onShift');
+    expect(await manager.call('member_day', { ...day, p_member: worker.id })).toMatchObject({
+      shifts: [{ id }],
+    });
+    const recap = await manager.call('month_recap', { p_company: company.id, p_month: today });
+    expect(recap.find((person) => person.id === worker.id)?.days ?? []).not.toContain(
+      Number(today.slice(8)),
+    );
+  });
+
   test('a forgotten shift closes at midnight, is one day, and its 8 hours of overtime wait', async () => {
     const id = await clockIn(worker, at('08:00'));
     expect(await shiftsOf(worker)).toMatchObject([

@@ -1,7 +1,7 @@
 import * as en from '@/locales/en';
 import * as id from '@/locales/id';
 import { DEMO_LOGINS } from '../../dev/demo/load';
-import { button, DESK, expectAccessible, test } from '../support/browser';
+import { button, DESK, expect, expectAccessible, field, test } from '../support/browser';
 
 export const LONG_NAME = 'Raden Mas Muhammad Bambang Sutrisno Hadiwijaya Kusumaningrat';
 
@@ -21,6 +21,7 @@ export function tour(area, walk) {
           if (step.startsWith?.('/')) await page.goto(step, { waitUntil: 'networkidle' });
           else await button(page, step).last().click();
         }
+        await expect(field(page, words.common.loading)).toHaveCount(0);
         await page.waitForTimeout(700);
         await page.screenshot({ path: `screenshots/${view}/${area}-${name}.png` });
         if (language === 'id') await expectAccessible(page);

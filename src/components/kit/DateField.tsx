@@ -1,5 +1,6 @@
 import type { FieldValues } from 'react-hook-form';
 import { useT } from '@/locales';
+import { useFormat } from '@/locales/format';
 import { IconButton } from './Button';
 import { DateInput, type DateInputProps } from './DateInput';
 import { type FieldProps, Labelled, useField } from './form';
@@ -18,6 +19,7 @@ export function DateField<Values extends FieldValues>({
   ...field
 }: Props<Values>) {
   const t = useT();
+  const format = useFormat();
   const { value, onChange, problem } = useField(field);
   return (
     <Labelled label={label} hint={hint} problem={problem}>
@@ -27,6 +29,7 @@ export function DateField<Values extends FieldValues>({
             mode={mode}
             label={label}
             value={value}
+            text={value ? format[mode === 'date' ? 'date' : 'clock'](value) : t('common.choose')}
             invalid={Boolean(problem)}
             onChange={onChange}
           />

@@ -15,11 +15,13 @@ export interface DateInputProps {
   label: string;
   /** YYYY-MM-DD, HH:MM, or empty. */
   value: string;
+  /** The value as the app writes it. */
+  text: string;
   invalid: boolean;
   onChange: (value: string) => void;
 }
 
-export function DateInput({ mode, label, value, invalid, onChange }: DateInputProps) {
+export function DateInput({ mode, label, value, text, invalid, onChange }: DateInputProps) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -48,9 +50,7 @@ export function DateInput({ mode, label, value, invalid, onChange }: DateInputPr
     <>
       <Opener
         label={label}
-        text={
-          value ? (mode === 'date' ? format.date(value) : format.clock(value)) : t('common.choose')
-        }
+        text={text}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         isBlank={!value}
         invalid={invalid}

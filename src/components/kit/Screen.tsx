@@ -94,6 +94,12 @@ export function Screen(props: ScreenProps) {
   const refreshControl = usePullToRefresh(query);
   const column = columnStyle(props.width);
   const isPinned = fill || !isDesk;
+  const isWide = isDesk && (props.width === 'columns' || props.width === 'full');
+  const actions = footer && (
+    <Stack gap={1} style={isWide && styles.cornered}>
+      {footer}
+    </Stack>
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -122,14 +128,10 @@ export function Screen(props: ScreenProps) {
             contentContainerStyle={[column, styles.content]}
           >
             {children}
-            {!isPinned && footer && <Stack gap={1}>{footer}</Stack>}
+            {!isPinned && actions}
           </ScrollView>
         )}
-        {isPinned && footer && (
-          <Stack gap={1} style={[column, styles.footer]}>
-            {footer}
-          </Stack>
-        )}
+        {isPinned && footer && <View style={[column, styles.footer]}>{actions}</View>}
       </Fill>
     </KeyboardAvoidingView>
   );
@@ -142,5 +144,6 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: theme.space(1) },
   toolbar: { paddingBottom: theme.space(1) },
   content: { flexGrow: 1, gap: theme.space(1.5), paddingBottom: theme.space(2) },
+  cornered: { width: '100%', maxWidth: theme.widths.form, alignSelf: 'flex-end' },
   footer: { paddingTop: theme.space(1), paddingBottom: theme.space(1.5) },
 });

@@ -11,6 +11,7 @@ export const attendance = {
   notClockedIn: 'Not clocked in',
   others: '{{number}} more',
   due: 'Due {{time}}',
+  sinceYesterday: 'Since yesterday',
   lateBy: '{{time}} late',
   tasks_one: '{{count}} task',
   tasks_other: '{{count}} tasks',

@@ -11,6 +11,7 @@ export const attendance = {
   notClockedIn: 'Belum absen masuk',
   others: '{{number}} lainnya',
   due: 'Jadwal {{time}}',
+  sinceYesterday: 'Sejak kemarin',
   lateBy: 'telat {{time}}',
   tasks_one: '{{count}} tugas',
   tasks_other: '{{count}} tugas',

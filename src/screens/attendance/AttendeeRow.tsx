@@ -22,6 +22,7 @@ export function AttendeeRow({ person, isOpen, onPress }: Props) {
       leading={<Avatar name={person.name} solid={isOpen} />}
       title={person.name}
       detail={[
+        status === 'onShift' && inAt === null && t('attendance.sinceYesterday'),
         inAt !== null
           ? format.time(inAt)
           : leave

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { AttachmentsField } from '@/components/attachments';
 import {
   Card,
@@ -19,8 +18,6 @@ import { useLeaveMembers, useSendLeave } from '@/hooks/leave';
 import { useGoBack } from '@/hooks/navigation';
 import { useToday } from '@/hooks/time';
 import { useLanguage, useT } from '@/locales';
-import { useFormat } from '@/locales/format';
-import { day } from '@domain/fields';
 import { LEAVE_KINDS, LEAVE_NAMES, type LeaveForm, leaveForm } from '@domain/leave';
 
 function MemberField({ form }: { form: Form<LeaveForm> }) {
@@ -37,20 +34,6 @@ function MemberField({ form }: { form: Form<LeaveForm> }) {
         />
       )}
     </Loaded>
-  );
-}
-
-function DayField({ form, name }: { form: Form<LeaveForm>; name: 'from' | 'to' }) {
-  const t = useT();
-  const format = useFormat();
-  const chosen = day.safeParse(useWatch({ control: form.control, name })).data;
-  return (
-    <DateField
-      form={form}
-      name={name}
-      label={t(`leave.${name}`)}
-      hint={chosen && format.fullDay(chosen)}
-    />
   );
 }
 
@@ -120,8 +103,8 @@ function LeaveFormScreen({ forAnother }: { forAnother: boolean }) {
               detail: t(`leave.kindHelp.${kind}`),
             }))}
           />
-          <DayField form={form} name="from" />
-          <DayField form={form} name="to" />
+          <DateField form={form} name="from" label={t('leave.from')} />
+          <DateField form={form} name="to" label={t('leave.to')} />
         </Card>
       </Columns>
     </FormScreen>
