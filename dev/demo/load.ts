@@ -1,6 +1,7 @@
 import { runSqlFolder } from '../sql-folder';
 import { createLogin, withDatabase } from '../supabase/access';
 import type { LocalSupabase } from '../supabase/cli';
+import { attachReceipts } from './receipts';
 
 export const demoEmail = (key: string) => `${key}@karyabangun.test`;
 
@@ -19,6 +20,7 @@ export const loadDemo = (local: LocalSupabase) =>
     if (loaded.rowCount) return;
 
     await runSqlFolder(db, 'dev/demo/sql');
+    await attachReceipts(db, local);
     const { rows } = await db.query<{ key: string }>('select key from people');
     for (const { key } of rows) {
       const login = await createLogin(local, demoEmail(key));

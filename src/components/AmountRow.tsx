@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Fill, Inline, Text, Touch } from '@/components/kit';
 import { type Color, theme } from '@/theme';
 
@@ -11,7 +11,7 @@ interface Props {
   /** Parts are joined with a dot, and empty ones left out. */
   detail: (string | false | null | undefined)[];
   badge?: ReactNode;
-  onPress: () => void;
+  onPress?: () => void;
   children?: ReactNode;
 }
 
@@ -26,8 +26,9 @@ export function AmountRow({
   onPress,
   children,
 }: Props) {
+  const Frame = onPress ? Touch : View;
   return (
-    <Touch onPress={onPress} style={styles.row}>
+    <Frame onPress={onPress} style={styles.row}>
       <Inline style={styles.titleLine}>
         <Text kind="strong" numberOfLines={2} style={styles.title}>
           {title}
@@ -45,7 +46,7 @@ export function AmountRow({
         {badge}
       </Inline>
       {children}
-    </Touch>
+    </Frame>
   );
 }
 

@@ -64,6 +64,13 @@ export function DecisionControl({ kind, id, right, amount, compact }: Props) {
   const [asking, setAsking] = useState<'approve' | 'reject'>();
   const stopAsking = () => setAsking(undefined);
 
+  // A question about one amount never turns into a question about another.
+  const [askedAmount, setAskedAmount] = useState(amount);
+  if (amount !== askedAmount) {
+    setAskedAmount(amount);
+    stopAsking();
+  }
+
   async function decide(verdict: Verdict) {
     try {
       await send(verdict);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Avatar, Button, ConfirmSheet, Fill, Inline, List, Row, Text } from '@/components/kit';
 import { useT } from '@/locales';
 import { useFormat } from '@/locales/format';
+import { rupiahText } from '@domain/amounts';
 import type { RequestStep } from '@domain/approvals/decision';
 
 /** Who asked, and how the request stands. */
@@ -19,34 +20,45 @@ export function Requester({ name, badge }: { name: string; badge: ReactNode }) {
   );
 }
 
-const STEPS = [
-  ['requested', 'paper-plane-outline'],
-  ['approved', 'checkmark-circle-outline'],
-  ['rejected', 'close-circle-outline'],
-  ['cancelled', 'arrow-undo-outline'],
-  ['voided', 'arrow-undo-outline'],
-] as const;
+const STEP_ICONS = {
+  requested: 'paper-plane-outline',
+  approved: 'checkmark-circle-outline',
+  rejected: 'close-circle-outline',
+  withdrawn: 'arrow-undo-outline',
+  ordered: 'cart-outline',
+  received: 'cube-outline',
+  unreceived: 'arrow-undo-outline',
+  cancelled: 'arrow-undo-outline',
+  voided: 'arrow-undo-outline',
+} as const;
+
+type StepName = keyof typeof STEP_ICONS;
+type Step = RequestStep & { name: StepName; amount?: number | null; reason?: string | null };
 
 /** The steps that a request has been through, each with who took it and when. */
-export function RequestSteps(
-  taken: Partial<Record<(typeof STEPS)[number][0], RequestStep | null>>,
-) {
+export function StepList({ steps }: { steps: Step[] }) {
   const t = useT();
   const format = useFormat();
+  if (steps.length === 0) return null;
   return (
     <List title={t('approvals.history')}>
-      {STEPS.map(
-        ([name, icon]) =>
-          taken[name] && (
-            <Row
-              key={name}
-              icon={icon}
-              title={t(`approvals.steps.${name}`)}
-              detail={[taken[name].by, format.dateTime(taken[name].at)]}
-            />
-          ),
-      )}
+      {steps.map(({ name, by, at, amount, reason }, index) => (
+        <Row
+          key={index}
+          icon={STEP_ICONS[name]}
+          title={t(`approvals.steps.${name}`) + (amount ? ` · ${rupiahText(amount)}` : '')}
+          detail={[by, format.dateTime(at) + (reason ? `\n${reason}` : '')]}
+        />
+      ))}
     </List>
+  );
+}
+
+/** The same for a request that takes each step once at most. */
+export function RequestSteps(taken: Partial<Record<StepName, RequestStep | null>>) {
+  const names = Object.keys(STEP_ICONS) as StepName[];
+  return (
+    <StepList steps={names.flatMap((name) => (taken[name] ? { ...taken[name], name } : []))} />
   );
 }
 

@@ -1,5 +1,5 @@
-import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import { useMember } from '@/context/MemberProvider';
+import { type InfiniteData, type Query, useQueryClient } from '@tanstack/react-query';
+import { useMay, useMember } from '@/context/MemberProvider';
 import { newId } from '@/device/ids';
 import { useLanguage } from '@/locales';
 import {
@@ -15,10 +15,11 @@ import {
   voidExpense,
 } from '@/services/expenses';
 import { discardItem } from '@/sync/queue';
+import type { PickedFile } from '@domain/attachments';
 import { EXPENSE_CATEGORIES, EXPENSE_NAMES } from '@domain/expense-categories';
 import type { ExpenseForm } from '@domain/expenses';
 import { Refusal } from '@domain/refusal';
-import { useAttach } from './attachments';
+import { useAttach, useFilesOf } from './attachments';
 import { useMyDay, useUserId } from './clock';
 import { useRead, useWrite } from './data';
 import { useUntilRead } from './handover';
@@ -65,7 +66,13 @@ export function useExpenses(typed: string, filter: ExpenseFilter) {
       [note, project?.name, filter.ofTeam ? by.name : undefined].some(matches));
   const stored = list.items.filter((item) => !queued.some(({ id }) => id === item.id));
   const items: ListedExpense[] = [...queued.filter(belongs), ...stored];
-  return { ...list, items };
+  // What waits on the phone is shown though the list has never been read.
+  const data = list.query.data ?? (items.length > 0 ? items : undefined);
+  return {
+    ...list,
+    items,
+    query: { ...list.query, data, error: data === items ? null : list.query.error },
+  };
 }
 
 /** With no signal, it makes do with the outbox or a list that was read earlier. */
@@ -73,30 +80,51 @@ export function useExpense(id: string) {
   const query = useRead(['expense', id], (companyId) => fetchExpense(companyId, id));
   const isThis = (expense: Expense) => expense.id === id;
   const queued = useQueuedExpenses().find(isThis);
-  const listed = useQueryClient()
-    .getQueriesData<InfiniteData<ExpensePage>>({ queryKey: ['expenses'] })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .find(isThis);
+  const rowIn = ({ state }: Query) =>
+    (state.data as InfiniteData<ExpensePage> | undefined)?.pages
+      .flatMap(({ items }) => items)
+      .find(isThis);
+  const list = useQueryClient()
+    .getQueryCache()
+    .findAll({ queryKey: ['expenses'] })
+    .find(rowIn);
 
-  const stored = query.data ?? (query.error ? listed : undefined);
+  const stored = query.data ?? (query.error && list ? rowIn(list) : undefined);
   const data: ShownExpense | undefined = queued
     ? { ...stored, ...queued, isOnlyOnPhone: !stored }
     : stored;
   return {
     data,
-    error: queued && query.error instanceof Refusal ? null : query.error,
-    dataUpdatedAt: query.dataUpdatedAt,
+    error: queued && (!stored || query.error instanceof Refusal) ? null : query.error,
+    dataUpdatedAt: query.dataUpdatedAt || (list?.state.dataUpdatedAt ?? 0),
     refetch: query.refetch,
   };
 }
 
 /** A form that first opens with no signal offers the projects that Home knows. */
-export function useExpenseChoices() {
+export function useExpenseChoices(alsoOffered?: Expense['project']) {
   const choices = useRead(['expense-choices'], fetchExpenseChoices).data;
   const { projects = [], assignments = [] } = useMyDay().data ?? {};
+  const known = choices?.projects ?? [...projects, ...assignments.map(({ project }) => project)];
+  const byId = new Map(
+    [...known, ...(alsoOffered ? [alsoOffered] : [])].map((project) => [project.id, project]),
+  );
+  return { threshold: choices?.threshold, projects: [...byId.values()] };
+}
+
+export function useMayChangeExpense(expense?: Expense) {
+  const isMine = useMember().id === expense?.by.id;
+  return useMay('expenses') && isMine && !['approved', 'voided'].includes(expense.status);
+}
+
+/** `count` includes those that cannot be shown without a signal. */
+export function useReceipts({ id, files: stored, receipts }: ShownExpense) {
+  const attach = useAttach();
+  const files = useFilesOf(id, stored ?? []);
   return {
-    threshold: choices?.threshold,
-    projects: choices?.projects ?? [...projects, ...assignments.map(({ project }) => project)],
+    files,
+    count: stored ? files.length : Math.max(receipts, files.length),
+    add: (picked: PickedFile[]) => attach({ parent: { type: 'expense', id }, files: picked }),
   };
 }
 
@@ -135,6 +163,14 @@ export function useSaveExpense() {
       after: (at) => ({ kind: 'expense', id, at, payload }),
     });
   };
+}
+
+/** Submits it or takes it back, as it is. */
+export function useSetExpenseStatus(expense: ShownExpense) {
+  const save = useSaveExpense();
+  const earlierFiles = useReceipts(expense).count;
+  return (status: Saving['status']) =>
+    save({ ...expense, requestId: newId(), status, files: [], earlierFiles });
 }
 
 /** One that the server is not known to have needs no signal. */

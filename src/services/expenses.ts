@@ -23,6 +23,7 @@ const expense = z.object({
 
 const expensePage = z.object({
   items: z.array(expense),
+  projectName: z.string().nullable(),
   waiting: z.number(),
   approvedThisMonth: z.number(),
 });

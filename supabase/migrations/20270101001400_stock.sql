@@ -123,7 +123,7 @@ alter table public.material_costs enable row level security;
 -- Any of these shows the stock.
 create function private.stock_permissions() returns public.permission[]
 language sql immutable
-return '{stockUse,stockManage,stockAdjust}'::public.permission[];
+return '{stockUse,stockManage,stockAdjust,purchases}'::public.permission[];
 
 grant execute on function private.stock_permissions to authenticated;
 grant select on public.warehouses, public.stock_levels, public.stock_movements to authenticated;

@@ -123,7 +123,13 @@ end $$;
 
 create function private.expense_facts(expense public.expenses) returns json
 language sql stable
-return json_build_object('category', expense.category, 'date', expense.date, 'hasReceipt', expense.receipts > 0);
+return (
+  select json_build_object(
+    'category', expense.category, 'date', expense.date, 'hasReceipt', greatest(expense.receipts, count(*)) > 0,
+    'photo', (array_agg(url order by created_at desc) filter (where kind = 'photo'))[1]
+  )
+  from public.attachments where parent_id = expense.id and parent_type = 'expense'
+);
 
 create function private.expense_news(expense public.expenses) returns json
 language sql stable

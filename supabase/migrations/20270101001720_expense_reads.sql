@@ -2,11 +2,6 @@ create extension if not exists pg_trgm with schema extensions;
 
 create index on public.expenses using gin (note extensions.gin_trgm_ops);
 
--- A pattern for `ilike`, in which what was typed stays text.
-create function private.containing(typed text) returns text
-language sql immutable
-return '%' || regexp_replace(typed, '[\\%_]', '\\\&', 'g') || '%';
-
 create function private.expense_json(e public.expenses) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
@@ -28,7 +23,7 @@ language plpgsql stable security definer set search_path = '' set plan_cache_mod
 declare
   me public.members := private.me(p_company);
   month_start date := date_trunc('month', private.company_today(p_company));
-  pattern text := private.containing(p_search);
+  pattern text := array_to_string(private.search_patterns(p_search), '');
   people uuid[];
   projects uuid[];
 begin
@@ -55,6 +50,7 @@ begin
         order by date desc, saved_at desc
         offset p_offset limit least(p_limit, 500)
       ) page),
+      'projectName', (select name from public.projects where id = p_project and company_id = p_company),
       'waiting', (select coalesce(sum(amount), 0) from listed where status = 'submitted'),
       'approvedThisMonth', (select coalesce(sum(amount), 0) from listed where status = 'approved' and date >= month_start)
     )

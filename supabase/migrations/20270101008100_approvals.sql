@@ -3,6 +3,7 @@
 create view private.pending_approvals (kind, id, company_id, requester_id, needs, amount, requested_at, note, facts) as
 select 'leave'::text, * from private.pending_leave
 union all select 'expense', * from private.pending_expense
+union all select 'purchase', * from private.pending_purchase
 union all select 'advance', * from private.pending_advance
 ;
 
@@ -26,6 +27,7 @@ begin
     when 'leave' then news := private.decide_leave(decider, p_id, p_approve, reason);
     when 'advance' then news := private.decide_advance(decider, p_id, p_approve, reason);
     when 'expense' then news := private.decide_expense(decider, p_id, p_approve, reason);
+    when 'purchase' then news := private.decide_purchase(decider, p_id, p_approve, reason);
   end case;
   if (news ->> 'amount')::bigint <> p_amount then
     perform private.refuse('request_changed');

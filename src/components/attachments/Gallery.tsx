@@ -83,10 +83,12 @@ function RemoveButton({ file }: { file: Attachment }) {
 interface Props {
   files: ShownFile[];
   mayRemove?: (file: Attachment) => boolean;
+  /** Each photo takes the whole width, so that a receipt can be read without opening it. */
+  large?: boolean;
 }
 
 /** Photos as tiles that open to fill the screen, then documents as rows. */
-export function Gallery({ files, mayRemove }: Props) {
+export function Gallery({ files, mayRemove, large }: Props) {
   const t = useT();
   const format = useFormat();
   const [viewedId, view] = useState<string>();
@@ -105,10 +107,12 @@ export function Gallery({ files, mayRemove }: Props) {
     <View>
       <Tiles
         items={photos}
+        large={large}
         tile={(photo, index) => (
           <>
             <Thumbnail
               photo={photo}
+              whole={large}
               label={t('attachments.photo', { number: index + 1 })}
               onPress={() => view(photo.id)}
             />

@@ -22,7 +22,13 @@ export const approvals = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
     voided: 'Voided',
+    withdrawn: 'Taken back',
+    ordered: 'Ordered',
+    received: 'Received',
+    unreceived: 'Receiving undone',
   },
+  saveDraft: 'Save draft',
+  needsAdmin: 'Above {{threshold}}, so an admin decides it.',
   refusals: {
     own_request: 'This is your own request, so someone else decides it.',
     above_threshold: 'This is above the approval threshold, so an admin decides it.',

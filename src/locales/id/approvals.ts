@@ -22,7 +22,13 @@ export const approvals = {
     rejected: 'Ditolak',
     cancelled: 'Dibatalkan',
     voided: 'Dibatalkan',
+    withdrawn: 'Ditarik kembali',
+    ordered: 'Dipesan',
+    received: 'Diterima',
+    unreceived: 'Penerimaan dibatalkan',
   },
+  saveDraft: 'Simpan draf',
+  needsAdmin: 'Di atas {{threshold}}, jadi admin yang memutuskan.',
   refusals: {
     own_request: 'Ini pengajuan Anda sendiri, jadi orang lain yang memutuskan.',
     above_threshold: 'Nilainya di atas batas persetujuan, jadi admin yang memutuskan.',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DecisionControl } from '@/components/DecisionControl';
-import { Chip, Chips, ListScreen, SearchField, Text, useIsDesk } from '@/components/kit';
+import { Chip, Chips, Inline, ListScreen, SearchField, Text, useIsDesk } from '@/components/kit';
+import { StoredPhoto } from '@/components/StoredPhoto';
 import { type Approval, useApprovals, waitingIn } from '@/hooks/approvals';
 import { useLanguage, useT } from '@/locales';
 import { theme } from '@/theme';
@@ -10,7 +11,9 @@ import { ApprovalRow } from './ApprovalRow';
 
 function Request({ approval }: { approval: Approval }) {
   const isDesk = useIsDesk();
-  const { kind, id, amount, note } = approval;
+  const t = useT();
+  const { kind, id, amount, note, facts } = approval;
+  const { photo } = APPROVAL_KINDS[kind].describe(facts);
   return (
     <View style={isDesk && styles.sideBySide}>
       <View style={isDesk && styles.wide}>
@@ -21,9 +24,12 @@ function Request({ approval }: { approval: Approval }) {
           </Text>
         )}
       </View>
-      <View style={isDesk ? styles.beside : styles.below}>
-        <DecisionControl compact kind={kind} id={id} amount={amount} right="granted" />
-      </View>
+      <Inline gap={1} style={isDesk ? styles.beside : styles.below}>
+        {photo && <StoredPhoto path={photo} label={t('attachments.title')} />}
+        <View style={isDesk ? styles.buttons : styles.wide}>
+          <DecisionControl compact kind={kind} id={id} amount={amount} right="granted" />
+        </View>
+      </Inline>
     </View>
   );
 }
@@ -80,6 +86,12 @@ const styles = StyleSheet.create({
     marginTop: -theme.space(1),
     marginBottom: theme.space(1.5),
   },
-  beside: { width: 240, paddingVertical: theme.space(1) },
+  beside: {
+    width: 280,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    paddingVertical: theme.space(1),
+  },
+  buttons: { width: 224 },
   below: { paddingBottom: theme.space(1.5) },
 });

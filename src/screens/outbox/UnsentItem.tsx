@@ -1,3 +1,4 @@
+import { useLinkTo } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   Badge,
@@ -26,7 +27,9 @@ export function UnsentItem({ item }: { item: Queued }) {
   const { retry, discard } = useOutboxActions();
   const [sheet, setSheet] = useState<'edit' | 'discard'>();
   const close = () => setSheet(undefined);
-  const { icon, title, detail, Editor } = lookOf(item);
+  const { icon, title, detail, Editor, editPath } = lookOf(item);
+  const linkTo = useLinkTo();
+  const edit = editPath ? () => linkTo(editPath(item)) : Editor && (() => setSheet('edit'));
   // Payroll already has the hours of a shift that came too late for it.
   const losesHours = item.kind === 'clockIn' && item.refusal !== SHIFT_AFTER_PAYROLL;
 
@@ -48,7 +51,7 @@ export function UnsentItem({ item }: { item: Queued }) {
         <Stack gap={1} style={{ paddingBottom: theme.space(1.5) }}>
           <Notice tone="bad" text={describeRefusal(t, item.refusal)} />
           <Inline gap={1}>
-            {Editor && <Button compact label={t('common.edit')} onPress={() => setSheet('edit')} />}
+            {edit && <Button compact label={t('common.edit')} onPress={edit} />}
             <Fill>
               <Button
                 compact

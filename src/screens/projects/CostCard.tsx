@@ -1,10 +1,17 @@
-import { Bar, Card, Divider, Fact, Stack, Text } from '@/components/kit';
+import { Bar, Button, Card, Divider, Fact, Stack, Text } from '@/components/kit';
+import { useMay } from '@/context/MemberProvider';
+import { useOpen } from '@/hooks/navigation';
 import type { ProjectDetail } from '@/hooks/projects';
 import { useT } from '@/locales';
 import { rupiahText } from '@domain/amounts';
+import { EXPENSE_OVERSEERS } from '@domain/expenses';
 
-export function CostCard({ budget, total, parts }: NonNullable<ProjectDetail['cost']>) {
+type Props = NonNullable<ProjectDetail['cost']> & { projectId: string };
+
+export function CostCard({ projectId, budget, total, parts }: Props) {
   const t = useT();
+  const open = useOpen();
+  const seesExpenses = useMay(...EXPENSE_OVERSEERS);
   const hasLabour = parts.some(({ part }) => part === 'labour');
   const isOver = total > budget;
   return (
@@ -32,6 +39,15 @@ export function CostCard({ budget, total, parts }: NonNullable<ProjectDetail['co
           label={t(isOver ? 'projects.cost.over' : 'projects.cost.left')}
           value={rupiahText(Math.abs(budget - total))}
           color={isOver ? 'bad' : undefined}
+        />
+      )}
+      {seesExpenses && (
+        <Button
+          compact
+          look="outline"
+          icon="receipt-outline"
+          label={t('expenses.ofProject')}
+          onPress={() => open('projectExpenses', { projectId })}
         />
       )}
     </Card>

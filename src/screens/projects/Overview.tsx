@@ -26,7 +26,7 @@ export function Overview({ project: { card, cost, site, team } }: { project: Pro
           </>
         )}
       </Card>
-      {cost && <CostCard {...cost} />}
+      {cost && <CostCard {...cost} projectId={card.id} />}
       {site && <SitePreview site={site} />}
       <TeamList team={team} />
     </>

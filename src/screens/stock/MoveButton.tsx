@@ -7,6 +7,7 @@ import { useT } from '@/locales';
 export function MoveButton(start: { productId?: string }) {
   const t = useT();
   const open = useOpen();
+  const mayUse = useMay('stockUse');
   return useMay('stockManage', 'stockAdjust') ? (
     <Button
       icon="swap-vertical-outline"
@@ -14,10 +15,12 @@ export function MoveButton(start: { productId?: string }) {
       onPress={() => open('moveStock', start)}
     />
   ) : (
-    <Button
-      icon="hammer-outline"
-      label={t('stock.usage.record')}
-      onPress={() => open('recordUsage', start)}
-    />
+    mayUse && (
+      <Button
+        icon="hammer-outline"
+        label={t('stock.usage.record')}
+        onPress={() => open('recordUsage', start)}
+      />
+    )
   );
 }

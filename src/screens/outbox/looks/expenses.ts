@@ -6,5 +6,6 @@ export const expensesLooks: Looks = {
     icon: 'receipt-outline',
     title: 'expenses.one',
     detail: ({ payload }) => rupiahText(payload.amount),
+    editPath: ({ id }) => `/expenses/${id}/edit`,
   },
 };

@@ -9,6 +9,8 @@ export interface Look<Name extends KindName = KindName> {
   title: WordKey;
   detail?: (item: Queued<Name>) => string | undefined;
   Editor?: ComponentType<{ item: Queued<Name>; onClose: () => void }>;
+  /** In place of an editor, for an item that its ordinary form can edit. */
+  editPath?: (item: Queued<Name>) => string;
 }
 
 export type Looks = { [Name in KindName]?: Look<Name> };

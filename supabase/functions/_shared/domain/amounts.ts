@@ -63,12 +63,14 @@ export function grouped(amount: number | string) {
 export const rupiahText = (amount: number) =>
   `${amount < 0 ? '−' : ''}Rp\u00a0${grouped(Math.abs(amount))}`;
 
-/** What a quantity costs, rounded half up to the rupiah as the database does it. */
-export function costOf(qty: string, unitPrice: number) {
+export function tenThousandths(qty: string) {
   const [whole = '', fraction = ''] = qty.split('.');
-  const tenThousandths = BigInt(whole + fraction.padEnd(4, '0')) * BigInt(unitPrice);
-  return Number((tenThousandths + 5000n) / 10_000n);
+  return BigInt(whole + fraction.padEnd(4, '0'));
 }
+
+/** What a quantity costs, rounded half up to the rupiah as the database does it. */
+export const costOf = (qty: string, unitPrice: number) =>
+  Number((tenThousandths(qty) * BigInt(unitPrice) + 5000n) / 10_000n);
 
 const typedRupiah = z
   .string()

@@ -6,6 +6,9 @@ import { EXPENSE_CATEGORIES } from './expense-categories.ts';
 import { day, optionalText } from './fields.ts';
 import { type Day, dayAfter } from './time.ts';
 
+/** Either of these shows everybody's expenses. */
+export const EXPENSE_OVERSEERS = ['expenseApprove', 'finance'] as const;
+
 export const expenseStatus = z.enum(Constants.public.Enums.expense_status);
 
 export const expenseCategory = z.enum(EXPENSE_CATEGORIES, 'expenseCategory');

@@ -15,7 +15,12 @@ export type MovementType = Enums<'movement_type'>;
 export const MOVEMENT_TYPES = Constants.public.Enums.movement_type;
 
 /** Any of these shows the stock. */
-export const STOCK_PERMISSIONS: Permission[] = ['stockUse', 'stockManage', 'stockAdjust'];
+export const STOCK_PERMISSIONS: Permission[] = [
+  'stockUse',
+  'stockManage',
+  'stockAdjust',
+  'purchases',
+];
 
 export const MOVEMENT_NEEDS: Record<MovementType, Permission[]> = {
   in: ['stockManage'],
@@ -28,7 +33,7 @@ export const MOVEMENT_NEEDS: Record<MovementType, Permission[]> = {
 export const quantityText = (qty: string, unit?: string) =>
   grouped(qty).replace('-', '−') + (unit ? `\u00a0${unit}` : '');
 
-const pickedProduct = z.object(
+export const pickedProduct = z.object(
   { id: z.guid(), name: z.string(), sku: z.string(), unit: z.string() },
   'chooseProduct',
 );

@@ -12,8 +12,13 @@ export const expense = approvalKind({
   name: { en: 'Expenses', id: 'Pengeluaran' },
   needs: 'expenseApprove',
   link: (id) => `/expenses/${id}`,
-  facts: z.object({ category: expenseCategory, date: day, hasReceipt: z.boolean() }),
-  describe({ category, date, hasReceipt }) {
+  facts: z.object({
+    category: expenseCategory,
+    date: day,
+    hasReceipt: z.boolean(),
+    photo: z.string().nullable(),
+  }),
+  describe({ category, date, hasReceipt, photo }) {
     const summary = (language: keyof Words) =>
       [
         EXPENSE_NAMES[category][language],
@@ -23,6 +28,7 @@ export const expense = approvalKind({
     return {
       subject: { en: 'Expense', id: 'Pengeluaran' },
       summary: { en: summary('en'), id: summary('id') },
+      photo,
     };
   },
 });

@@ -8,6 +8,8 @@ interface Description {
   subject: Words;
   /** Such as its dates. The amount is added for it. */
   summary: Words;
+  /** The path of a photo to decide by, such as a receipt. */
+  photo?: string | null;
 }
 
 interface Definition<Facts> {
