@@ -54,6 +54,25 @@ begin
   where period_id = period.id;
 end $$;
 
+create function private.pay_out(
+  actor public.members, period public.payroll_periods, lines private.payroll_line[], moment timestamptz
+) returns void
+language plpgsql set search_path = '' as $$
+begin
+  perform private.write_payslips(period, lines);
+  perform private.repay_advances(period.company_id, array_agg(id), array_agg(member_id), array_agg(advance_deduction))
+  from public.payslips where period_id = period.id;
+  perform private.announce_payslips(period);
+
+  update public.payroll_periods
+  set status = 'finalized', finalized_at = moment, finalized_by = actor.id, fingerprint = private.fingerprint(period, lines),
+    (payslip_count, total_net) = (select count(*), sum(net) from public.payslips where period_id = period.id)
+  where id = period.id
+  returning * into period;
+  perform private.post_cash(actor, 'payroll', period.id, 'out', period.total_net, 'payroll', private.local_date(moment, timezone))
+  from public.companies where id = period.company_id;
+end $$;
+
 create function public.finalize_payroll(p_actor uuid, p_company uuid, p_period uuid, p_fingerprint text) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -75,17 +94,7 @@ begin
     perform private.refuse('figures_changed');
   end if;
 
-  perform private.write_payslips(period, lines);
-  perform private.repay_advances(p_company, array_agg(id), array_agg(member_id), array_agg(advance_deduction))
-  from public.payslips where period_id = p_period;
-  perform private.announce_payslips(period);
-
-  update public.payroll_periods
-  set status = 'finalized', finalized_at = clock_timestamp(), finalized_by = actor.id, fingerprint = p_fingerprint,
-    (payslip_count, total_net) = (select count(*), sum(net) from public.payslips where period_id = p_period)
-  where id = p_period
-  returning * into period;
-  perform private.post_cash(actor, 'payroll', p_period, 'out', period.total_net, 'payroll', private.company_today(p_company));
+  perform private.pay_out(actor, period, lines, clock_timestamp());
   return 'true';
 end $$;
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { momentOf } from '@domain/attendance';
 import { DAY, dayAfter } from '@domain/time';
-import { sql } from './company';
+import { withDatabase } from '../../dev/supabase/access';
+import { local, sql } from './company';
 
 export const setWage = (admin, member, daily = 150_000, hourly = 25_000, from = '2020-01-01') =>
   admin.call('set_wage', {
@@ -77,4 +78,27 @@ export async function runPayroll(admin, from, to) {
   const payroll = await draftPayroll(admin, from, to);
   await payroll.finalize();
   return payroll;
+}
+
+/** Makes a payroll read as finalized at an earlier moment, which the database otherwise never allows. */
+export const backdate = (payroll, at) =>
+  withDatabase(local, async (db) => {
+    await db.query('set session_replication_role = replica');
+    await db.query('update payroll_periods set finalized_at = $2 where id = $1', [
+      payroll.id,
+      new Date(at),
+    ]);
+  });
+
+/** The preview's concerns, by name. */
+export const concernsOf = async (payroll) =>
+  Object.fromEntries((await payroll.preview()).lines.map((line) => [line[1], line[8]]));
+
+export async function labourOf(member, projectId) {
+  const { cost } = await member.call('project_detail', {
+    p_company: member.companyId,
+    p_project: projectId,
+    p_most: 1,
+  });
+  return cost.parts.find(({ part }) => part === 'labour')?.amount;
 }
