@@ -26,7 +26,8 @@ export const standing = z.object({ owed: z.number(), waiting: z.number() });
 
 const person = z.object({ id: z.string(), name: z.string(), owed: z.number() });
 const totals = z.object({ owed: z.number(), debtors: z.number(), requests: z.number() });
-const debtor = person.extend({ active: z.boolean() });
+/** `at` is when their oldest unpaid advance was approved. */
+const debtor = person.extend({ active: z.boolean(), at: z.number() });
 const namedAdvance = advance.extend({ name: z.string() });
 
 const book = z.object({
@@ -37,7 +38,7 @@ const book = z.object({
 });
 
 const advanceDetail = advance.extend({
-  member: debtor.omit({ owed: true }),
+  member: debtor.pick({ id: true, name: true, active: true }),
   /** Why it was rejected or voided. */
   reason: z.string().nullable(),
   steps: z.record(z.string(), requestStep.nullable()),

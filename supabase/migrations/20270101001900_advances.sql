@@ -30,7 +30,7 @@ create table public.cash_advances (
 create index on public.cash_advances (member_id, requested_at, id);
 create index on public.cash_advances (company_id, requested_at, id);
 create index on public.cash_advances (company_id, member_id) where status = 'requested';
-create index on public.cash_advances (company_id, member_id) include (balance) where status = 'approved';
+create index on public.cash_advances (company_id, member_id) include (balance, decided_at) where status = 'approved';
 
 create table public.advance_repayments (
   company_id uuid not null,
@@ -66,7 +66,7 @@ using (
 
 -- A row for each member who owes anything. Filter it by company_id.
 create view private.advance_balances as
-select company_id, member_id, sum(balance)::bigint as balance
+select company_id, member_id, sum(balance)::bigint as balance, min(decided_at) as since
 from public.cash_advances
 where status = 'approved'
 group by company_id, member_id;

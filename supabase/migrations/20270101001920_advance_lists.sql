@@ -52,7 +52,7 @@ begin
   return (
     select json_build_object('totals', private.advance_totals(p_company), 'items', coalesce(json_agg(page), '[]'))
     from (
-      select m.id, m.name, m.active, b.balance as owed
+      select m.id, m.name, m.active, b.balance as owed, private.ms(b.since) as at
       from private.advance_balances b
       join public.members m on (m.id, m.company_id) = (b.member_id, b.company_id)
       where b.company_id = p_company and lower(m.name) like all (patterns)

@@ -126,7 +126,9 @@ describe('while a payroll is finalized', () => {
       );
       const waiting =
         'select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))';
-      while (!(await db.query(waiting)).rowCount) await db.query('select pg_sleep(0.01)');
+      const hasArrived = async () => (await db.query(waiting)).rowCount;
+      while (!(await Promise.race([outcome, hasArrived()])))
+        await db.query('select pg_sleep(0.01)');
       await db.query('commit');
       return outcome;
     });

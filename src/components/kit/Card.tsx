@@ -8,10 +8,16 @@ import { Touch } from './Touch';
 
 export function Card({
   feature,
+  dark,
   style,
   ...props
-}: ViewProps & { feature?: boolean; gap?: number }) {
-  return <Stack {...props} style={[cardStyles.card, feature && cardStyles.feature, style]} />;
+}: ViewProps & { feature?: boolean; dark?: boolean; gap?: number }) {
+  return (
+    <Stack
+      {...props}
+      style={[cardStyles.card, feature && cardStyles.feature, dark && cardStyles.dark, style]}
+    />
+  );
 }
 
 interface ListProps {
@@ -62,6 +68,7 @@ export const cardStyles = StyleSheet.create({
     paddingHorizontal: theme.space(2.5),
     paddingVertical: theme.space(2.5),
   },
+  dark: { backgroundColor: theme.colors.primary, borderColor: theme.colors.primary },
   list: { paddingVertical: theme.space(0.5) },
   listHeader: {
     minHeight: theme.target,

@@ -40,6 +40,8 @@ export const advances = {
     voided: 'Voided',
   },
   repaid: 'Repaid',
+  left: '{{amount}} left',
+  since: 'Since {{date}}',
   remaining: 'Left to repay',
   owed: 'Still owed',
   waiting: 'Waiting',

@@ -1,11 +1,11 @@
 export const pay = {
   title: 'My pay',
   earned: 'Earned so far',
-  since: 'Since {{date}}, before deductions',
+  since: '{{days}} since {{date}}\nBefore deductions',
   nothingYet: 'Each day counts here once you clock out.',
   nothingSincePayday: 'Earlier days are on your payslips. New ones count once you clock out.',
   seeDays: 'See day by day',
-  breakdown: 'Pay breakdown',
+  beforeDeductions: 'Advances and adjustments are counted on payday.',
   uncounted: {
     unsent: 'A shift is still on this phone. It counts once it is sent.',
     noWage: 'Some days have no wage set. They count once the admin sets it.',

@@ -48,7 +48,6 @@ export const shifts = {
     deleted: 'This shift’s positions were deleted after the time your company keeps them.',
   },
   history: {
-    tab: 'My shifts',
     title: 'My shifts',
     days: 'Days present',
     total: 'Total time',

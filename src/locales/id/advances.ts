@@ -46,6 +46,8 @@ export const advances = {
     voided: 'Dibatalkan',
   },
   repaid: 'Sudah dipotong',
+  left: 'sisa {{amount}}',
+  since: 'Sejak {{date}}',
   remaining: 'Belum dipotong',
   owed: 'Sisa kasbon',
   waiting: 'Diajukan',

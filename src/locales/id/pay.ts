@@ -1,12 +1,12 @@
 export const pay = {
   title: 'Gaji saya',
   earned: 'Upah berjalan',
-  since: 'Sejak {{date}}, sebelum potongan',
+  since: '{{days}} kerja sejak {{date}}\nBelum termasuk potongan',
   nothingYet: 'Upah dihitung setelah Anda absen pulang.',
   nothingSincePayday:
     'Hari sebelumnya sudah masuk slip gaji. Hari baru dihitung setelah absen pulang.',
   seeDays: 'Lihat rincian per hari',
-  breakdown: 'Rincian upah',
+  beforeDeductions: 'Kasbon dan penyesuaian dihitung saat gajian.',
   uncounted: {
     unsent: 'Ada absen yang masih di HP ini. Upahnya dihitung setelah terkirim.',
     noWage: 'Ada hari yang upahnya belum diatur admin, jadi belum dihitung.',

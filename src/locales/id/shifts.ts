@@ -48,7 +48,6 @@ export const shifts = {
     deleted: 'Posisi shift ini sudah dihapus karena melewati masa simpan perusahaan.',
   },
   history: {
-    tab: 'Riwayat',
     title: 'Riwayat absen',
     days: 'Hari hadir',
     total: 'Total jam',

@@ -7,9 +7,9 @@ import type { RouteTable } from './route';
 export const shiftsRoutes = {
   history: {
     path: 'history',
-    title: 'shifts.history.tab',
+    title: 'shifts.history.title',
     screen: HistoryScreen,
-    module: { icon: 'time', tabFor: ['worker'] },
+    module: { icon: 'time' },
   },
   shift: { path: 'shifts/:shiftId', title: 'shifts.title', screen: ShiftScreen },
   editShift: {

@@ -16,7 +16,10 @@ export function ApprovalRow({ approval }: { approval: Approval }) {
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      detail={[subject[language], amount !== null && rupiahText(amount), summary[language]]}
+      detail={[
+        subject[language],
+        amount === null ? summary[language] : `${rupiahText(amount)}\n${summary[language]}`,
+      ]}
       onPress={() => linkTo(kind.link(id))}
     />
   );

@@ -16,7 +16,7 @@ const WORDS = {
 
 const summary = ({ owed, earned }: z.output<typeof facts>, words: typeof WORDS.en) =>
   (owed > 0 ? `${words.owed} ${rupiahText(owed)}` : words.nothing) +
-  (typeof earned === 'number' ? ` · ${words.earned} ${rupiahText(earned)}` : '');
+  (typeof earned === 'number' ? `\n${words.earned} ${rupiahText(earned)}` : '');
 
 export const advance = approvalKind({
   name: { en: 'Advances', id: 'Kasbon' },
