@@ -12,6 +12,9 @@ create table public.assistant_messages (
   recording_ms integer check (recording_ms >= 0),
   -- A reply's tables, choices, form and draft.
   payload jsonb check (jsonb_typeof(payload) = 'object' and octet_length(payload::text) <= 1024 * 1024),
+  language text check (language in ('en', 'id')),
+  -- The members whom a reply names, so that it can be erased with them.
+  named uuid[] not null default '{}',
   draft_id uuid generated always as ((payload #>> '{draft,id}')::uuid) stored,
   outcome public.draft_outcome,
   at timestamptz not null default clock_timestamp(),
@@ -46,6 +49,9 @@ begin
       select from jsonb_array_elements(draft -> 'products') product
       where not exists (select from public.products where id = (product ->> 'id')::uuid and company_id = company)
     );
+    when 'expense' then return exists (select from public.expenses where id = record_id and company_id = company);
+    when 'advance' then return exists (select from public.cash_advances where id = record_id and company_id = company);
+    when 'bill' then return exists (select from public.invoices where id = record_id and company_id = company);
     else return false;
   end case;
 end $$;
@@ -83,7 +89,8 @@ begin
   return result;
 end $$;
 
--- Answers with the exchange as it stands, and with who is asking, which the assistant needs next.
+-- Answers with the exchange as it stands, and with what the assistant needs next: who is asking, and what
+-- they asked just before.
 create function public.add_assistant_message(
   p_company uuid, p_id uuid, p_text text, p_recording_ms integer default null
 ) returns json
@@ -97,6 +104,10 @@ begin
   return json_build_object(
     'exchange', private.exchange_of(me, p_id),
     'me', json_build_object('id', me.id, 'name', me.name, 'role', me.role, 'permissions', me.permissions),
+    'previous', (
+      select payload #> '{answers,0}' from public.assistant_messages
+      where member_id = me.id and role = 'assistant' and at > now() - interval '30 min' order by at desc limit 1
+    ),
     'company', (
       select json_build_object('id', id, 'name', name, 'timezone', timezone, 'today', private.company_today(id))
       from public.companies where id = p_company
@@ -105,17 +116,24 @@ begin
 end $$;
 
 -- The Edge Function calls this as the member, who could only fool themselves with it. The first reply stands.
-create function public.add_assistant_reply(p_company uuid, p_message uuid, p_reply jsonb) returns json
+create function public.add_assistant_reply(
+  p_company uuid, p_message uuid, p_reply jsonb, p_language text default null, p_heard text default null
+) returns json
 language plpgsql security definer set search_path = '' as $$
 declare
   me public.members := private.me(p_company, '{assistant}');
   added public.assistant_messages;
+  whole text := p_reply::text;
 begin
-  insert into public.assistant_messages (company_id, member_id, role, reply_to, text, payload)
-  select company_id, member_id, 'assistant', id, p_reply ->> 'text', p_reply - 'text'
+  insert into public.assistant_messages (company_id, member_id, role, reply_to, text, payload, language, named)
+  select company_id, member_id, 'assistant', id, p_reply ->> 'text', p_reply - 'text', p_language, array(
+    select m.id from public.members m
+    where m.company_id = p_company and strpos(whole, left(substr(to_json(m.name)::text, 2), -1)) > 0
+  )
   from public.assistant_messages where id = p_message and member_id = me.id and role = 'user'
   on conflict do nothing
   returning * into added;
+  update public.assistant_messages set text = p_heard where id = added.reply_to and p_heard is not null;
 
   -- A changed draft keeps its id. One version stands: the one that was confirmed, or else the newest.
   update public.assistant_messages set outcome = 'replaced'

@@ -1,21 +1,43 @@
-import type { SupabaseClient } from '@supabase/supabase-js';
 import { z } from 'zod';
-import { resultOf } from '../_shared/clients.ts';
-import { exchange } from '../_shared/domain/assistant/reply.ts';
-import type { AssistantRequest } from '../_shared/domain/assistant/request.ts';
-import type { Database } from '../_shared/domain/database.types.ts';
+import { type Exchange, exchange, type Reply } from '../_shared/domain/assistant/reply.ts';
+import { type AssistantRequest, type ToolCall, toolCall } from '../_shared/domain/assistant/request.ts';
+import { Refusal } from '../_shared/domain/refusal.ts';
+import { SECOND } from '../_shared/domain/time.ts';
+import { resultOf } from '../_shared/result.ts';
+import { answerDocument, answerRecording } from './answer-file.ts';
+import { answerText, type Conversation } from './answer-text.ts';
+import { callerOf, type Client, identity } from './caller.ts';
+import type { Servers } from './servers/http.ts';
+import { runCalls } from './tools/run.ts';
 
-const NOT_UNDERSTOOD = { en: 'I did not understand that.', id: 'Saya belum paham maksudnya.' };
+/** The app gives up after 30 seconds. */
+const PATIENCE = 24 * SECOND;
+const LONGEST_TEXT = 8000;
 
-/** Stores the message, answers it and stores the reply, all as the caller. */
-export async function converse(client: SupabaseClient<Database>, request: AssistantRequest) {
-  const { companyId: p_company, id, text, language } = request;
-  const stored = z
-    .object({ exchange })
-    .parse(
-      await resultOf(client.rpc('add_assistant_message', { p_company, p_id: id, p_text: text })),
-    );
+const opened = identity.extend({ exchange, previous: toolCall.optional().catch(undefined) });
+
+/** Postgres refuses NUL and half of a surrogate pair, which a file or a model may hold. */
+const storable = (value: unknown) =>
+  JSON.parse(JSON.stringify(value), (_, each) =>
+    typeof each === 'string' ? each.slice(0, LONGEST_TEXT).replace(/\0|\p{Cs}/gu, '') : each,
+  );
+
+function answer({ text, file }: Exchange, call: ToolCall | undefined, conversation: Conversation): Promise<Reply & { heard?: string }> {
+  if (call) return runCalls([call], conversation.caller);
+  if (file?.kind === 'recording') return answerRecording(file, conversation);
+  if (file) return answerDocument(file, text, conversation);
+  if (!text) throw new Refusal('invalid');
+  return answerText(text, conversation);
+}
+
+/** Stores the message, answers it and stores the reply, all as the caller. A failure leaves the message. */
+export async function converse(client: Client, request: AssistantRequest, servers: Servers, patience = PATIENCE) {
+  const { companyId, id, text, language, call } = request;
+  const signal = AbortSignal.timeout(patience);
+  const stored = opened.parse(await resultOf(client.rpc('add_assistant_message', { p_company: companyId, p_id: id, p_text: text })));
   if (stored.exchange.reply) return stored.exchange;
-  const p_reply = { text: NOT_UNDERSTOOD[language] };
-  return resultOf(client.rpc('add_assistant_reply', { p_company, p_message: id, p_reply }));
+
+  const caller = callerOf(client, stored, language);
+  const { heard, ...reply } = storable(await answer(stored.exchange, call, { ...servers, caller, previous: stored.previous, signal }));
+  return caller.read('add_assistant_reply', { p_message: id, p_reply: reply, p_language: language, p_heard: heard }, z.custom<Exchange>());
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { decimal, rupiah } from '../amounts.ts';
 import { Constants } from '../database.types.ts';
+import { expenseCategory } from '../expenses.ts';
 import { day } from '../fields.ts';
 
 const named = z.object({ id: z.guid(), name: z.string() });
@@ -8,10 +9,6 @@ const named = z.object({ id: z.guid(), name: z.string() });
 /** A draft's id becomes its record's id, so confirming twice saves once. */
 const draftOf = <Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) =>
   z.object({ kind: z.literal(kind), id: z.guid(), ...shape });
-
-export const expenseCategory = z
-  .enum(Constants.public.Enums.cash_category)
-  .extract(['fuel', 'transport', 'meals', 'materials', 'tools', 'rent', 'utilities', 'other']);
 
 const draftProduct = named.extend({
   sku: z.string(),

@@ -36,6 +36,8 @@ export const reply = z.object({
   draft: draft.optional(),
   /** The screen that has the whole of the answer. */
   link: z.object({ label: z.string(), path: appPath }).optional(),
+  /** The calls that it answers, with their periods and names settled. */
+  answers: z.array(toolCall).optional(),
 });
 
 /** A member's message with its reply, which is null until the assistant has answered. */
