@@ -1,3 +1,12 @@
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import type { RouteTable } from './route';
 
-export const assistantRoutes = {} satisfies RouteTable;
+export const assistantRoutes = {
+  assistant: {
+    path: 'assistant',
+    title: 'assistant.title',
+    screen: AssistantScreen,
+    needs: ['assistant'],
+    module: { icon: 'chatbubble-ellipses', tabFor: ['worker'] },
+  },
+} satisfies RouteTable;
