@@ -16,7 +16,6 @@ import { useRead, useWrite } from './data';
 import { usePagedList } from './pages';
 
 export type {
-  FinanceDefaults,
   Invoice,
   InvoiceSummary,
   Outstanding,

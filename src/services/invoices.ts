@@ -75,7 +75,6 @@ export type Outstanding = z.output<typeof outstanding>;
 export type InvoiceSummary = z.output<typeof summary>;
 export type Invoice = z.output<typeof invoice>;
 export type Payment = z.output<typeof payment>;
-export type FinanceDefaults = z.output<typeof defaults>;
 
 export const fetchInvoices = (page: PageRequest, kind: InvoiceKind, status?: InvoiceStatus) =>
   rpc('invoice_list', { ...pageArgs(page), p_kind: kind, p_status: status }, invoicePage);

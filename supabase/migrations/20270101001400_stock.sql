@@ -95,7 +95,7 @@ create table public.stock_movements (
   foreign key (warehouse_id, company_id) references public.warehouses (id, company_id),
   foreign key (to_warehouse_id, company_id) references public.warehouses (id, company_id),
   foreign key (project_id, company_id) references public.projects (id, company_id),
-  foreign key (task_id, company_id) references public.tasks (id, company_id) on delete set null (task_id),
+  foreign key (task_id, company_id) references public.tasks (id, company_id),
   foreign key (reverses_id, company_id) references public.stock_movements (id, company_id),
   foreign key (created_by, company_id) references public.members (id, company_id)
 );

@@ -75,10 +75,13 @@ export interface FieldProps<Input extends FieldValues> {
   hint?: string;
 }
 
-export function useField<Input extends FieldValues>({
+export function useField<Input extends FieldValues, Name extends Path<Input>>({
   form,
   name,
-}: Pick<FieldProps<Input>, 'form' | 'name'>) {
+}: {
+  form: Form<Input>;
+  name: Name;
+}) {
   const t = useT();
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: focusRef, value, onChange } = field;

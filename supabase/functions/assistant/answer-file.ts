@@ -15,7 +15,10 @@ async function download({ path }: Attachment, { client }: Caller) {
 }
 
 /** `heard` becomes the message's text. */
-export async function answerRecording(file: Attachment, conversation: Conversation): Promise<Reply & { heard?: string }> {
+export async function answerRecording(
+  file: Attachment,
+  conversation: Conversation,
+): Promise<Reply & { heard?: string }> {
   const { caller, speech, signal } = conversation;
   const { t, language } = caller;
   if (!speech) {
@@ -26,21 +29,40 @@ export async function answerRecording(file: Attachment, conversation: Conversati
       ),
     };
   }
-  const heard = await transcribe(speech, { name: file.path, bytes: await download(file, caller), language }, signal);
+  const heard = await transcribe(
+    speech,
+    { name: file.path, bytes: await download(file, caller), language },
+    signal,
+  );
   return /[\p{L}\d]/u.test(heard)
     ? { ...(await answerText(heard, conversation)), heard }
-    : { text: t('I heard no words. Try again closer to the microphone.', 'Tidak ada kata yang terdengar. Coba lagi lebih dekat ke mikrofon.') };
+    : {
+        text: t(
+          'I heard no words. Try again closer to the microphone.',
+          'Tidak ada kata yang terdengar. Coba lagi lebih dekat ke mikrofon.',
+        ),
+      };
 }
 
-async function remarkOn(asked: { question: string; file: string }, { caller, model, signal }: Conversation) {
+async function remarkOn(
+  asked: { question: string; file: string },
+  { caller, model, signal }: Conversation,
+) {
   const { t } = caller;
   const prose = model && (await askAboutFile(model, asked, caller, signal).catch(console.error));
   return prose && isGrounded(prose, `${asked.question}\n${asked.file}`)
     ? `${t('A language model reads the file this way:', 'Menurut model bahasa yang membaca berkas ini:')}\n${prose}`
-    : t('I went by the file alone, not by your message.', 'Saya hanya membaca berkasnya, bukan pesan yang menyertainya.');
+    : t(
+        'I went by the file alone, not by your message.',
+        'Saya hanya membaca berkasnya, bukan pesan yang menyertainya.',
+      );
 }
 
-export async function answerDocument(file: Attachment, question: string, conversation: Conversation): Promise<Reply> {
+export async function answerDocument(
+  file: Attachment,
+  question: string,
+  conversation: Conversation,
+): Promise<Reply> {
   const { caller } = conversation;
   const { client, company, permissions, language } = caller;
   const { reply, text, bill } = await readFile(new Uint8Array(await download(file, caller)), {
@@ -50,7 +72,9 @@ export async function answerDocument(file: Attachment, question: string, convers
     permissions,
     language,
   });
-  const { draft, form } = bill ? await runCalls([{ tool: 'draft_bill', args: { ...bill } }], caller) : reply;
+  const { draft, form } = bill
+    ? await runCalls([{ tool: 'draft_bill', args: { ...bill } }], caller)
+    : reply;
   const remark = question && text && (await remarkOn({ question, file: text }, conversation));
   return { ...reply, draft, form, text: [reply.text, remark].filter(Boolean).join('\n\n') };
 }

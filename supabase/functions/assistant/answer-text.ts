@@ -23,18 +23,35 @@ async function byRules(read: Understanding, caller: Caller): Promise<Reply> {
     const choices = choicesOf(read.calls, caller);
     return choices.length > 0
       ? { text: t('Which of these do you mean?', 'Maksud Anda yang mana?'), choices }
-      : { text: t('I did not understand that. Try other words, or pick one:', 'Saya belum paham. Coba kata lain, atau pilih:'), choices: menuOf(caller) };
+      : {
+          text: t(
+            'I did not understand that. Try other words, or pick one:',
+            'Saya belum paham. Coba kata lain, atau pilih:',
+          ),
+          choices: menuOf(caller),
+        };
   }
   const notes = [
-    read.wantsChange && t('I cannot change or decide anything. Open the record to do that.', 'Saya tidak bisa mengubah atau memutuskan. Buka datanya untuk itu.'),
+    read.wantsChange &&
+      t(
+        'I cannot change or decide anything. Open the record to do that.',
+        'Saya tidak bisa mengubah atau memutuskan. Buka datanya untuk itu.',
+      ),
     ...read.guesses.map(({ typed, text }) => tookAs(typed, text, caller)),
     read.leftOut.length > 0 && leftOut(read.leftOut.join(', '), caller),
   ];
-  return runCalls(read.calls, caller, notes.filter((note) => note !== false));
+  return runCalls(
+    read.calls,
+    caller,
+    notes.filter((note) => note !== false),
+  );
 }
 
 /** The rules answer what they understand in full. A model, if there is one, gets the rest. */
-export async function answerText(text: string, { caller, previous, model, signal }: Conversation): Promise<Reply> {
+export async function answerText(
+  text: string,
+  { caller, previous, model, signal }: Conversation,
+): Promise<Reply> {
   const read = understand(text, await caller.directory(), caller, previous);
   if (!model || read.isWhole) return byRules(read, caller);
 
@@ -42,9 +59,16 @@ export async function answerText(text: string, { caller, previous, model, signal
     if (read.isUnsure) throw error;
     console.error(error);
   });
-  if (answer?.calls.length) return runCalls(answer.calls.map((call) => withoutGuesses(call, text)), caller);
+  if (answer?.calls.length)
+    return runCalls(
+      answer.calls.map((call) => withoutGuesses(call, text)),
+      caller,
+    );
   if (!answer || !read.isUnsure || !isGrounded(answer.prose, text)) return byRules(read, caller);
 
-  const source = caller.t("A language model wrote this, without the company's records.", 'Ini ditulis model bahasa, tanpa melihat data perusahaan.');
+  const source = caller.t(
+    "A language model wrote this, without the company's records.",
+    'Ini ditulis model bahasa, tanpa melihat data perusahaan.',
+  );
   return { text: `${answer.prose}\n\n${source}` };
 }

@@ -18,7 +18,9 @@ export const identity = z.object({
 });
 
 const entries = z.array(
-  z.tuple([z.string(), z.string(), z.boolean()]).transform(([id, name, isPast]) => ({ id, name, isPast })),
+  z
+    .tuple([z.string(), z.string(), z.boolean()])
+    .transform(([id, name, isPast]) => ({ id, name, isPast })),
 );
 
 const names = z.object({
@@ -29,7 +31,11 @@ const names = z.object({
 });
 
 /** The member who is asking. Tools reach the database only through this, and so only as them. */
-export function callerOf(client: Client, { me, company }: z.output<typeof identity>, language: Language) {
+export function callerOf(
+  client: Client,
+  { me, company }: z.output<typeof identity>,
+  language: Language,
+) {
   let directory: Promise<Directory> | undefined;
 
   async function read<Name extends keyof Functions, T>(

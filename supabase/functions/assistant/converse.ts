@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { type Exchange, exchange, type Reply } from '../_shared/domain/assistant/reply.ts';
-import { type AssistantRequest, type ToolCall, toolCall } from '../_shared/domain/assistant/request.ts';
+import {
+  type AssistantRequest,
+  type ToolCall,
+  toolCall,
+} from '../_shared/domain/assistant/request.ts';
 import { Refusal } from '../_shared/domain/refusal.ts';
 import { SECOND } from '../_shared/domain/time.ts';
 import { resultOf } from '../_shared/result.ts';
@@ -22,7 +26,11 @@ const storable = (value: unknown) =>
     typeof each === 'string' ? each.slice(0, LONGEST_TEXT).replace(/\0|\p{Cs}/gu, '') : each,
   );
 
-function answer({ text, file }: Exchange, call: ToolCall | undefined, conversation: Conversation): Promise<Reply & { heard?: string }> {
+function answer(
+  { text, file }: Exchange,
+  call: ToolCall | undefined,
+  conversation: Conversation,
+): Promise<Reply & { heard?: string }> {
   if (call) return runCalls([call], conversation.caller);
   if (file?.kind === 'recording') return answerRecording(file, conversation);
   if (file) return answerDocument(file, text, conversation);
@@ -31,13 +39,28 @@ function answer({ text, file }: Exchange, call: ToolCall | undefined, conversati
 }
 
 /** Stores the message, answers it and stores the reply, all as the caller. A failure leaves the message. */
-export async function converse(client: Client, request: AssistantRequest, servers: Servers, patience = PATIENCE) {
+export async function converse(
+  client: Client,
+  request: AssistantRequest,
+  servers: Servers,
+  patience = PATIENCE,
+) {
   const { companyId, id, text, language, call } = request;
   const signal = AbortSignal.timeout(patience);
-  const stored = opened.parse(await resultOf(client.rpc('add_assistant_message', { p_company: companyId, p_id: id, p_text: text })));
+  const stored = opened.parse(
+    await resultOf(
+      client.rpc('add_assistant_message', { p_company: companyId, p_id: id, p_text: text }),
+    ),
+  );
   if (stored.exchange.reply) return stored.exchange;
 
   const caller = callerOf(client, stored, language);
-  const { heard, ...reply } = storable(await answer(stored.exchange, call, { ...servers, caller, previous: stored.previous, signal }));
-  return caller.read('add_assistant_reply', { p_message: id, p_reply: reply, p_language: language, p_heard: heard }, z.custom<Exchange>());
+  const { heard, ...reply } = storable(
+    await answer(stored.exchange, call, { ...servers, caller, previous: stored.previous, signal }),
+  );
+  return caller.read(
+    'add_assistant_reply',
+    { p_message: id, p_reply: reply, p_language: language, p_heard: heard },
+    z.custom<Exchange>(),
+  );
 }

@@ -82,5 +82,4 @@ export function oneMore(typed: string) {
 export type PurchaseStatus = z.output<typeof purchaseStatus>;
 export type PurchaseInput = z.input<ReturnType<typeof purchaseForm>>;
 export type PurchaseForm = z.output<ReturnType<typeof purchaseForm>>;
-export type ReceiptInput = z.input<ReturnType<typeof receiptForm>>;
 export type ReceiptForm = z.output<ReturnType<typeof receiptForm>>;

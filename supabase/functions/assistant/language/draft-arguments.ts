@@ -13,7 +13,9 @@ function picker(parts: Part[]) {
   /** The words that lead up to a part, such as "untuk proyek". */
   function leadOf(part: Part, signs: Sign[]): Part[] {
     const previous = before(part);
-    const leads = previous && (is(previous, 'link', 'in', 'title', 'record', ...signs) || previous.text === 'the');
+    const leads =
+      previous &&
+      (is(previous, 'link', 'in', 'title', 'record', ...signs) || previous.text === 'the');
     return leads ? [previous, ...leadOf(previous, signs)] : [];
   }
 
@@ -40,7 +42,9 @@ function picker(parts: Part[]) {
     /** A name that nobody has is passed on too, so that the answer can say so. */
     name(sign: Sign, marker: Sign) {
       const names = all(sign);
-      const unheardOf = all(marker).map(after).find((part) => part && (isUnknown(part) || is(part, 'stranger')));
+      const unheardOf = all(marker)
+        .map(after)
+        .find((part) => part && (isUnknown(part) || is(part, 'stranger')));
       const marked = names.find((part) => is(before(part), marker)) ?? unheardOf;
       const part = marked ?? names.findLast((each) => leadOf(each, []).length > 0) ?? names.at(-1);
       if (part && is(after(part), marker)) take(after(part));
@@ -50,12 +54,19 @@ function picker(parts: Part[]) {
     /** Without the opening words, up to the last of `heads`, that only say what to do. */
     rest(...heads: Sign[]) {
       const left = parts.filter((part) => !taken.has(part));
-      const start = left.findIndex((part) => !isPreamble(part) && !is(part, 'record', 'new', 'tell', ...heads));
+      const start = left.findIndex(
+        (part) => !isPreamble(part) && !is(part, 'record', 'new', 'tell', ...heads),
+      );
       const head = left.slice(0, Math.max(start, 0)).findLastIndex((part) => is(part, ...heads));
       const own = start < 0 ? [] : left.slice(head < 0 ? start : head + 1);
-      while (is(own[0], 'link', 'new', 'me') || (own[0]?.plain === 'buat' && !heads.includes('task'))) own.shift();
+      while (
+        is(own[0], 'link', 'new', 'me') ||
+        (own[0]?.plain === 'buat' && !heads.includes('task'))
+      )
+        own.shift();
       while (is(own.at(-1), 'link', 'in', 'filler', 'title', 'thanks', 'record')) own.pop();
-      const text = typedOf(own) + (/^[)"”%]/.exec(own.at(-1)?.gap ?? '')?.[0].replace(/["”]/, '') ?? '');
+      const text =
+        typedOf(own) + (/^[)"”%]/.exec(own.at(-1)?.gap ?? '')?.[0].replace(/["”]/, '') ?? '');
       return text.charAt(0).toUpperCase() + text.slice(1) || undefined;
     },
   };
@@ -95,13 +106,21 @@ const COMMANDS: Partial<Record<ToolName, (words: Picker) => Args>> = {
       project: name('projectName', 'project'),
       date: take(all('period')[0]),
     };
-    const named = all('productName', 'code').length > 0 && all('productName', 'code', 'quantity', 'number');
-    return { ...args, product: named ? textOf(named) : rest('use', 'usage', 'materials', 'product') };
+    const named =
+      all('productName', 'code').length > 0 && all('productName', 'code', 'quantity', 'number');
+    return {
+      ...args,
+      product: named ? textOf(named) : rest('use', 'usage', 'materials', 'product'),
+    };
   },
 
   draft_task({ all, take, name, rest, isLedBy }) {
     const periods = all('period');
-    const dueDate = take(periods.find((part) => isLedBy(part, 'due')) ?? periods.at(-1), 'due', 'done');
+    const dueDate = take(
+      periods.find((part) => isLedBy(part, 'due')) ?? periods.at(-1),
+      'due',
+      'done',
+    );
     const assignee = name('personName', 'title');
     const whole = rest('task', 'job', 'assign');
     const project = name('projectName', 'project');
@@ -128,12 +147,17 @@ const COMMANDS: Partial<Record<ToolName, (words: Picker) => Args>> = {
   },
 
   draft_bill({ all, take, amount, name, rest, before, isLedBy }) {
-    const numbered = all('number', 'code').find((part) => /^(no|nomor|number)$/.test(before(part)?.text ?? ''));
+    const numbered = all('number', 'code').find((part) =>
+      /^(no|nomor|number)$/.test(before(part)?.text ?? ''),
+    );
     const number = numbered ?? all('code')[0];
     take(number, 'not', 'filler');
     return {
       number: number?.typed,
-      dueDate: take(all('period').find((part) => isLedBy(part, 'due')), 'due'),
+      dueDate: take(
+        all('period').find((part) => isLedBy(part, 'due')),
+        'due',
+      ),
       date: take(all('period')[0]),
       total: amount(),
       project: all('project').length > 0 ? name('projectName', 'project') : undefined,

@@ -11,7 +11,8 @@ export function spokenNumber({ text, after }: Run) {
 }
 
 export function amount({ text, after }: Run): Partial<Part> | false {
-  const rupiah = /\d$/.test(text) && UNITS.has(after?.text ?? '') ? null : amountOf(text.split(' '));
+  const rupiah =
+    /\d$/.test(text) && UNITS.has(after?.text ?? '') ? null : amountOf(text.split(' '));
   return rupiah !== null && { signs: ['amount'], text: String(rupiah) };
 }
 
@@ -19,7 +20,10 @@ export function quantity({ text }: Run): Partial<Part> | false {
   const [number = '', ...words] = text.split(' ');
   const unit = unitOf(words.join(' '));
   if (!isNumber(number) || !unit) return false;
-  return { signs: SIZES.includes(unit) ? ['quantity'] : ['quantity', 'count'], text: `${number} ${unit}` };
+  return {
+    signs: SIZES.includes(unit) ? ['quantity'] : ['quantity', 'count'],
+    text: `${number} ${unit}`,
+  };
 }
 
 export function bareFigure({ text }: Run): Partial<Part> | false {

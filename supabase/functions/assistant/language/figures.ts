@@ -2,7 +2,8 @@ import { readRupiah } from '../../_shared/domain/amounts.ts';
 import { spellings } from './tokens.ts';
 
 const ID = ' satu dua tiga empat lima enam tujuh delapan sembilan sepuluh sebelas'.split(' ');
-const EN = ` one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
+const EN =
+  ` one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
   sixteen seventeen eighteen nineteen`.split(/\s+/);
 const EN_TENS = '  twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
@@ -86,5 +87,8 @@ export function amountOf(words: string[]) {
 
   const terms = /^(\S+ miliar ?)?(\S+ juta ?)?(?:(\S+ ribu)( [1-9][05]0)?)?$/.exec(figure);
   const amounts = terms?.slice(1).filter(Boolean).map(readRupiah) ?? [null];
-  return amounts.reduce((sum, amount) => (sum === null || amount === null ? null : sum + amount), 0);
+  return amounts.reduce(
+    (sum, amount) => (sum === null || amount === null ? null : sum + amount),
+    0,
+  );
 }

@@ -50,7 +50,7 @@ export function join(
   read: (run: Run) => Partial<Part> | false | undefined,
 ) {
   const joined: Part[] = [];
-  for (let start = 0; start < parts.length; ) {
+  for (let start = 0; start < parts.length;) {
     let end = start;
     while (end < Math.min(parts.length, start + longest) && isUnknown(parts[end]!)) end++;
 

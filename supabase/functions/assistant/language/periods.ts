@@ -6,7 +6,9 @@ import { CALENDAR } from './vocabulary/calendar.ts';
 function range(start: string, end: string, view: Viewpoint) {
   const endWords = end.split(' ');
   const starts = endWords.map((_, index) => [start, ...endWords.slice(index + 1)].join(' '));
-  const fullEnd = /^\d\d?$/.test(end) ? start.replace(/\d\d?$/, end) : end.replace(/^now$/, 'today');
+  const fullEnd = /^\d\d?$/.test(end)
+    ? start.replace(/\d\d?$/, end)
+    : end.replace(/^now$/, 'today');
   if (fullEnd === start && end !== start) return undefined;
 
   let result: null | undefined;
@@ -40,7 +42,10 @@ export function periodOf(words: string[], view: Viewpoint): Period | null | unde
   const terms = words.map((word) => CALENDAR.get(word) ?? (/^\d/.test(word) ? word : undefined));
   if (terms.includes(undefined) || !terms[0] || !terms.at(-1)) return undefined;
   // "Minggu" is a week, but "hari Minggu" is Sunday.
-  const text = terms.filter(Boolean).join(' ').replaceAll(/\bday week\b/g, 'sun');
+  const text = terms
+    .filter(Boolean)
+    .join(' ')
+    .replaceAll(/\bday week\b/g, 'sun');
 
   const [, start, end] =
     /^between (.+) and (.+)$/.exec(text) ??

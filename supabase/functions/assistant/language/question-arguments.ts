@@ -96,7 +96,13 @@ const VALUES: Partial<Record<`${ToolName}.${string}`, Partial<Record<Sign, strin
   'approvals.kind': { sick: 'leave', borrow: 'advance', claim: 'expense' },
   'pay.show': { latest: 'payslip' },
   'expenses.status': { pending: 'submitted' },
-  'invoices_bills.kind': { client: 'invoice', receivable: 'invoice', supplier: 'bill', payable: 'bill', debt: 'bill' },
+  'invoices_bills.kind': {
+    client: 'invoice',
+    receivable: 'invoice',
+    supplier: 'bill',
+    payable: 'bill',
+    debt: 'bill',
+  },
   'invoices_bills.status': { payable: 'due', receivable: 'unpaid' },
 };
 
@@ -106,16 +112,26 @@ function picked(parts: Part[], signs: Sign[]) {
   const found = parts.filter((part) => is(part, ...signs));
   const between = parts.slice(parts.indexOf(found[0]!), parts.indexOf(found.at(-1)!));
   const isList = between.some((part) => is(part, 'and') || /[,/]/.test(part.gap));
-  const each = signs.filter((sign) => found.some((part) => signs.find((it) => is(part, it)) === sign));
+  const each = signs.filter((sign) =>
+    found.some((part) => signs.find((it) => is(part, it)) === sign),
+  );
   return { found, signs: isList ? each : each.slice(0, 1) };
 }
 
 function ownWords(left: Part[], into: Reading['search']) {
   const products = left.filter((part) => is(part, 'productName'));
-  const isDetail = (part: Part) => is(part, 'productName', 'code') || (products.length > 0 && is(part, 'quantity', 'number'));
-  if (into === 'search') return left.filter((part) => isUnknown(part) || isDetail(part) || is(part, 'personName', 'stranger'));
+  const isDetail = (part: Part) =>
+    is(part, 'productName', 'code') || (products.length > 0 && is(part, 'quantity', 'number'));
+  if (into === 'search')
+    return left.filter(
+      (part) => isUnknown(part) || isDetail(part) || is(part, 'personName', 'stranger'),
+    );
   if (into !== 'product') return [];
-  return left.filter((part) => isDetail(part) || (products.length === 0 && (isUnknown(part) || is(part, 'stranger', ...CATEGORY))));
+  return left.filter(
+    (part) =>
+      isDetail(part) ||
+      (products.length === 0 && (isUnknown(part) || is(part, 'stranger', ...CATEGORY))),
+  );
 }
 
 /** A question's arguments, each with every value that it was given, and the parts that none of them took. */
@@ -130,29 +146,50 @@ export function readQuestion(tool: ToolName, parts: Part[]) {
     if (taken.length > 0) values[arg] = [...new Set(given)];
   }
 
-  take('period', left.filter((part) => is(part, 'period')));
+  take(
+    'period',
+    left.filter((part) => is(part, 'period')),
+  );
   for (const kind of names) {
-    take(kind, left.filter((part) => is(part, `${kind}Name`) && !(search === 'product' && is(part, 'productName'))));
+    take(
+      kind,
+      left.filter(
+        (part) => is(part, `${kind}Name`) && !(search === 'product' && is(part, 'productName')),
+      ),
+    );
   }
   const strangers = search ? [] : left.filter((part) => is(part, 'stranger'));
-  const isPlace = /^(di|at|in|on|proyek|project)$/.test(parts[parts.indexOf(strangers[0]!) - 1]?.text ?? '');
+  const isPlace = /^(di|at|in|on|proyek|project)$/.test(
+    parts[parts.indexOf(strangers[0]!) - 1]?.text ?? '',
+  );
   const kind = isPlace ? names.at(-1) : names[0];
   if (kind && !values[kind]) take(kind, strangers, [typedOf(strangers)]);
 
   for (const [arg, options] of Object.entries(picks)) {
     const { found, signs } = picked(parts, options);
-    take(arg, found, signs.map((sign) => VALUES[`${tool}.${arg}`]?.[sign] ?? sign));
+    take(
+      arg,
+      found,
+      signs.map((sign) => VALUES[`${tool}.${arg}`]?.[sign] ?? sign),
+    );
   }
   const words = ownWords(left, search);
   if (search) take(search, words, [textOf(words)]);
   // "Has PT Griya paid?" and "is the roof done?" ask how those stand, whichever way.
-  if (values.search && /^(paid|done)$/.test(values.status?.join() ?? '') && !values.period) delete values.status;
+  if (values.search && /^(paid|done)$/.test(values.status?.join() ?? '') && !values.period)
+    delete values.status;
 
   if (names.includes('person') && !values.person && tool !== 'approvals') {
-    if (has('who', 'staff') || (tool === 'tasks' && has('all', 'we') && !isAboutMe(parts))) values.person = ['all'];
+    if (has('who', 'staff') || (tool === 'tasks' && has('all', 'we') && !isAboutMe(parts)))
+      values.person = ['all'];
     else if (isAboutMe(parts)) values.person = ['me'];
   }
-  if (tool === 'attendance' && has('now') && has('present', 'work', 'in') && (values.status?.[0] ?? 'present') === 'present') {
+  if (
+    tool === 'attendance' &&
+    has('now') &&
+    has('present', 'work', 'in') &&
+    (values.status?.[0] ?? 'present') === 'present'
+  ) {
     values.status = ['working'];
   }
   return { values, left };

@@ -56,7 +56,8 @@ const everyday = (word: string) => SLANG.get(word) ?? (KNOWN_WORDS.has(word) ? w
 function halvesOf(word: string) {
   for (let at = 3; at <= Math.min(word.length - 3, 12); at++) {
     const halves = [word.slice(0, at), word.slice(at)].flatMap((half) => everyday(half) ?? []);
-    if (halves.length === 2 && (PHRASES.has(halves.join(' ')) || halves.every(saysSomething))) return halves.join(' ');
+    if (halves.length === 2 && (PHRASES.has(halves.join(' ')) || halves.every(saysSomething)))
+      return halves.join(' ');
   }
 }
 
@@ -80,7 +81,8 @@ export function respell(plain: string, names: Set<string>, isName: boolean): Spe
   const bare = plain.replace(/('s|nya|ku)$/, '');
   const near = [...nearest(plain, words), ...(bare === plain ? [] : nearest(bare, words))];
   // Most short words are one slip away from a small word: bank and bang, atap and atau.
-  const isLikely = (word: string) => names.has(word) || plain.length > 5 || (word.length > 4 && word.length !== plain.length);
+  const isLikely = (word: string) =>
+    names.has(word) || plain.length > 5 || (word.length > 4 && word.length !== plain.length);
   const guess = near.find(saysSomething) ?? near.find(isLikely);
   return guess ? { text: guess, isGuess: true, isMine } : { text: plain };
 }

@@ -81,7 +81,8 @@ function distance(typed: string, word: string) {
   // People text without vowels: tgs, lmbur, pngeluaran.
   const dropped = word.length - typed.length;
   if (dropped > 0 && consonantsOf(typed) === consonantsOf(word)) {
-    if (new RegExp(`^${[...typed].join('[aeiou]*')}[aeiou]*$`).test(word)) return 0.5 + dropped / 100;
+    if (new RegExp(`^${[...typed].join('[aeiou]*')}[aeiou]*$`).test(word))
+      return 0.5 + dropped / 100;
   }
   const most = typed.length < 4 ? 0 : typed.length < 8 ? 1 : 2;
   const count = Math.abs(dropped) > most ? Infinity : slips(typed, word, most);

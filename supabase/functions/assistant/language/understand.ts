@@ -25,7 +25,9 @@ function ask(tool: ToolName, parts: Part[], inherited = {}): Reading {
   const { values, left } = readQuestion(tool, parts);
   const each = Object.entries(values).reduce<ToolCall['args'][]>(
     (sofar, [arg, options]) =>
-      sofar.flatMap((args) => options.map((value) => ({ ...args, [arg]: value }))).slice(0, MOST_READINGS),
+      sofar
+        .flatMap((args) => options.map((value) => ({ ...args, [arg]: value })))
+        .slice(0, MOST_READINGS),
     [inherited],
   );
   return { calls: each.map((args) => ({ tool, args })), left };
@@ -42,10 +44,15 @@ function askTwo(parts: Part[], speaker: Speaker): Reading | undefined {
       const whole = [...half, ...parts.filter((each) => is(each, ...lacking))];
       const tool = questionFor(factsOf(whole, speaker));
       const reading = tool && ask(tool, whole);
-      return reading ? [{ ...reading, left: reading.left.filter((each) => half.includes(each)) }] : [];
+      return reading
+        ? [{ ...reading, left: reading.left.filter((each) => half.includes(each)) }]
+        : [];
     });
     if (new Set(readings.map(({ calls }) => calls[0]?.tool)).size === 2) {
-      return { calls: readings.flatMap(({ calls }) => calls), left: readings.flatMap(({ left }) => left) };
+      return {
+        calls: readings.flatMap(({ calls }) => calls),
+        left: readings.flatMap(({ left }) => left),
+      };
     }
   }
 }
@@ -62,7 +69,11 @@ function read(parts: Part[], speaker: Speaker, previous?: ToolCall): Reading {
   const asked = questionFor(facts);
   const tool = asked ?? hintFor(facts);
   const goesOn = /^(kalau|kalo|klo|dan|terus|trus|and|(what|how) about) /.test(textOf(parts));
-  if (previous && isQuestionTool(previous.tool) && (asked ? goesOn && asked === previous.tool : goesOn || !tool)) {
+  if (
+    previous &&
+    isQuestionTool(previous.tool) &&
+    (asked ? goesOn && asked === previous.tool : goesOn || !tool)
+  ) {
     const followUp = ask(previous.tool, parts, previous.args);
     if (followUp.left.length === 0 && (goesOn || !parts.every(isIdle))) return followUp;
   }
@@ -79,7 +90,12 @@ function read(parts: Part[], speaker: Speaker, previous?: ToolCall): Reading {
 }
 
 /** Reads a message by rules alone. `previous` is what the last message asked, for "and yesterday?". */
-export function understand(message: string, directory: Directory, speaker: Speaker, previous?: ToolCall) {
+export function understand(
+  message: string,
+  directory: Directory,
+  speaker: Speaker,
+  previous?: ToolCall,
+) {
   const { parts, guesses } = readSentence(message, directory, speaker.today);
   const { calls, isUnsure = false, left } = read(parts, speaker, previous);
   const given = calls.flatMap(({ args }) => Object.values(args)).join(' ');

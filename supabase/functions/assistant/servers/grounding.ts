@@ -16,6 +16,9 @@ export function isGrounded(written: string, source: string) {
 export const withoutGuesses = ({ tool, args }: ToolCall, message: string): ToolCall => ({
   tool,
   args: Object.fromEntries(
-    Object.entries(args).map(([name, value]) => [name, FIGURE_ARGUMENTS.includes(name) && !isGrounded(value, message) ? '' : value]),
+    Object.entries(args).map(([name, value]) => [
+      name,
+      FIGURE_ARGUMENTS.includes(name) && !isGrounded(value, message) ? '' : value,
+    ]),
   ),
 });

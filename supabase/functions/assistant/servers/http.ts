@@ -19,7 +19,9 @@ export interface Servers {
 export function serversFrom(secret: (name: string) => string | undefined): Servers {
   function server(prefix: string) {
     const url = secret(`${prefix}_URL`)?.trim().replace(/\/+$/, '');
-    return url ? { url, model: secret(`${prefix}_NAME`) ?? '', key: secret(`${prefix}_KEY`) } : undefined;
+    return url
+      ? { url, model: secret(`${prefix}_NAME`) ?? '', key: secret(`${prefix}_KEY`) }
+      : undefined;
   }
   return { model: server('ASSISTANT_MODEL'), speech: server('ASSISTANT_SPEECH') };
 }
@@ -47,7 +49,10 @@ export async function post<T>(
   try {
     const response = await fetch(url + path, {
       method: 'POST',
-      headers: { ...(key && { authorization: `Bearer ${key}` }), ...(!isForm && { 'content-type': 'application/json' }) },
+      headers: {
+        ...(key && { authorization: `Bearer ${key}` }),
+        ...(!isForm && { 'content-type': 'application/json' }),
+      },
       body: isForm ? body : JSON.stringify(body),
       // What a member said goes to the named server and no further.
       redirect: 'error',

@@ -13,22 +13,37 @@ const call = z
     function: z.object({
       name: z.string().refine((name) => toolNamed(name)),
       // The protocol says JSON text, but some servers send the object.
-      arguments: z.preprocess((given) => (typeof given === 'string' ? JSON.parse(given || '{}') : given), scalars),
+      arguments: z.preprocess(
+        (given) => (typeof given === 'string' ? JSON.parse(given || '{}') : given),
+        scalars,
+      ),
     }),
   })
   .transform(({ function: { name, arguments: given } }) => {
-    const args = Object.entries(given).filter(([arg, value]) => value !== null && value !== '' && arg !== 'draftId');
-    return { tool: name, args: Object.fromEntries(args.map(([arg, value]) => [arg, String(value)])) };
+    const args = Object.entries(given).filter(
+      ([arg, value]) => value !== null && value !== '' && arg !== 'draftId',
+    );
+    return {
+      tool: name,
+      args: Object.fromEntries(args.map(([arg, value]) => [arg, String(value)])),
+    };
   })
   .pipe(toolCall);
 
 const prose = z
   .string()
   .nullish()
-  .transform((text) => (text ?? '').replace(/<think>[\s\S]*?(<\/think>|$)/g, '').trim().slice(0, 2000));
+  .transform((text) =>
+    (text ?? '')
+      .replace(/<think>[\s\S]*?(<\/think>|$)/g, '')
+      .trim()
+      .slice(0, 2000),
+  );
 
 const completionOf = <Message>(message: z.ZodType<Message>) =>
-  z.object({ choices: z.tuple([z.object({ message })], z.unknown()) }).transform(({ choices }) => choices[0].message);
+  z
+    .object({ choices: z.tuple([z.object({ message })], z.unknown()) })
+    .transform(({ choices }) => choices[0].message);
 
 const withCalls = completionOf(
   z
@@ -45,9 +60,15 @@ const toolsFor = ({ may }: Caller) =>
     .map(([name, tool]) => {
       const described = Object.entries(tool.takes).filter(([, { about }]) => about);
       const properties = Object.fromEntries(
-        described.map(([arg, { about, values }]) => [arg, { type: 'string', description: about, enum: values }]),
+        described.map(([arg, { about, values }]) => [
+          arg,
+          { type: 'string', description: about, enum: values },
+        ]),
       );
-      return { type: 'function', function: { name, description: tool.about, parameters: { type: 'object', properties } } };
+      return {
+        type: 'function',
+        function: { name, description: tool.about, parameters: { type: 'object', properties } },
+      };
     });
 
 const requestOf = ({ model }: Server, system: string[], user: string) => ({
@@ -75,7 +96,13 @@ export function askForCalls(
     `If no tool fits, say so in one or two sentences of plain ${caller.t('English', 'Indonesian')}. You cannot save or change anything.`,
     ...(previous ? [`Their last question was answered by: ${JSON.stringify(previous)}`] : []),
   ];
-  return post(server, '/chat/completions', { ...requestOf(server, system, text), tools: toolsFor(caller) }, withCalls, signal);
+  return post(
+    server,
+    '/chat/completions',
+    { ...requestOf(server, system, text), tools: toolsFor(caller) },
+    withCalls,
+    signal,
+  );
 }
 
 /** No tools are offered and no call is read, so nothing that a file says can act. */

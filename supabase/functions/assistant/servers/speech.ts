@@ -19,5 +19,9 @@ export async function transcribe(
   form.set('response_format', 'json');
   const { text } = await post(server, '/audio/transcriptions', form, transcript, signal);
   // Whisper names what is not speech in brackets, such as [BLANK_AUDIO].
-  return text.replace(/\[[^\]]{0,40}\]/g, ' ').replace(/\s+/g, ' ').trim().slice(0, 2000);
+  return text
+    .replace(/\[[^\]]{0,40}\]/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, 2000);
 }

@@ -27,7 +27,13 @@ const book = z.object({
   standing: z.object({ owed: z.number(), waiting: z.number() }),
   items: z.array(
     z.union([
-      z.object({ id: z.string(), at: z.number(), amount: z.number(), balance: z.number(), status: advanceStatus }),
+      z.object({
+        id: z.string(),
+        at: z.number(),
+        amount: z.number(),
+        balance: z.number(),
+        status: advanceStatus,
+      }),
       z.object({ deducted: z.number() }),
     ]),
   ),
@@ -35,11 +41,16 @@ const book = z.object({
 
 async function ofEverybody(caller: Caller): Promise<Answer> {
   const { t, read } = caller;
-  const { totals, items } = await read('advance_debtors', { p_search: '', p_offset: 0, p_limit: MOST_ROWS }, debtors);
+  const { totals, items } = await read(
+    'advance_debtors',
+    { p_search: '', p_offset: 0, p_limit: MOST_ROWS },
+    debtors,
+  );
   return {
     text: sentences(
       `${t('Still owed', 'Sisa kasbon')}: ${rupiahText(totals.owed)}, ${countText(totals.debtors, 'person', caller)}.`,
-      totals.requests > 0 && `${t('Waiting', 'Menunggu')}: ${countText(totals.requests, 'request', caller)}.`,
+      totals.requests > 0 &&
+        `${t('Waiting', 'Menunggu')}: ${countText(totals.requests, 'request', caller)}.`,
     ),
     tables: tableOf(
       items,
@@ -53,11 +64,16 @@ async function ofEverybody(caller: Caller): Promise<Answer> {
 }
 
 async function ofMember({ id }: Named, { t, read, language, company }: Caller): Promise<Answer> {
-  const { standing, items } = await read('member_advances', { p_member: id, p_search: '', p_offset: 0, p_limit: LATEST }, book);
+  const { standing, items } = await read(
+    'member_advances',
+    { p_member: id, p_search: '', p_offset: 0, p_limit: LATEST },
+    book,
+  );
   return {
     text: sentences(
       `${t('Still owed', 'Sisa kasbon')}: ${rupiahText(standing.owed)}.`,
-      standing.waiting > 0 && `${t('Waiting for approval', 'Menunggu persetujuan')}: ${rupiahText(standing.waiting)}.`,
+      standing.waiting > 0 &&
+        `${t('Waiting for approval', 'Menunggu persetujuan')}: ${rupiahText(standing.waiting)}.`,
     ),
     tables: tableOf(
       items.filter((it) => 'status' in it),
@@ -67,7 +83,10 @@ async function ofMember({ id }: Named, { t, read, language, company }: Caller): 
         [t('Owed', 'Sisa'), 'rupiah', (it) => it.balance || null],
         ['Status', 'status', (it) => STATUSES[it.status][language]],
       ],
-      { title: t('Latest advances', 'Kasbon terakhir'), row: (it) => ({ tone: STATUSES[it.status].tone, link: advancePath(it.id) }) },
+      {
+        title: t('Latest advances', 'Kasbon terakhir'),
+        row: (it) => ({ tone: STATUSES[it.status].tone, link: advancePath(it.id) }),
+      },
     ),
   };
 }
@@ -77,7 +96,10 @@ export const advances = defineTool({
   about: 'What is still owed on cash advances (kasbon), and how the requests stand.',
   takes: { person: person(...ADVANCE_OVERSEERS) },
   run: async ({ person: member }, caller) => ({
-    scope: [caller.t('Cash advances', 'Kasbon'), member?.name ?? caller.t('everybody', 'semua anggota')],
+    scope: [
+      caller.t('Cash advances', 'Kasbon'),
+      member?.name ?? caller.t('everybody', 'semua anggota'),
+    ],
     ...(await (member ? ofMember(member, caller) : ofEverybody(caller))),
   }),
 });

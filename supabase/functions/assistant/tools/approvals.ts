@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { APPROVAL_KINDS, APPROVAL_PERMISSIONS, approvalKindName } from '../../_shared/domain/approvals/decision.ts';
+import {
+  APPROVAL_KINDS,
+  APPROVAL_PERMISSIONS,
+  approvalKindName,
+} from '../../_shared/domain/approvals/decision.ts';
 import { named, oneOf } from './arguments.ts';
 import { MOST_ROWS, sumOf, tableOf } from './tables.ts';
 import { defineTool } from './tool.ts';
@@ -8,7 +12,13 @@ import { countText } from './wording.ts';
 const page = z.object({
   counts: z.array(z.object({ kind: approvalKindName, count: z.number() })),
   items: z.array(
-    z.object({ id: z.string(), kind: approvalKindName, name: z.string(), amount: z.number().nullable(), facts: z.unknown() }),
+    z.object({
+      id: z.string(),
+      kind: approvalKindName,
+      name: z.string(),
+      amount: z.number().nullable(),
+      facts: z.unknown(),
+    }),
   ),
 });
 
@@ -21,23 +31,43 @@ export const approvals = defineTool({
     const { t, read, language } = caller;
     const found = await read(
       'approvals_page',
-      { p_kind: kind, p_search: person?.name ?? '', p_offset: 0, p_limit: person ? 10 * MOST_ROWS : MOST_ROWS },
+      {
+        p_kind: kind,
+        p_search: person?.name ?? '',
+        p_offset: 0,
+        p_limit: person ? 10 * MOST_ROWS : MOST_ROWS,
+      },
       page,
     );
     const items = found.items
       .filter(({ name }) => !person || name === person.name)
       .map((it) => ({ ...it, ...APPROVAL_KINDS[it.kind].describe(it.facts) }));
-    const count = person ? items.length : sumOf(found.counts, (it) => (!kind || it.kind === kind ? it.count : 0));
+    const count = person
+      ? items.length
+      : sumOf(found.counts, (it) => (!kind || it.kind === kind ? it.count : 0));
 
     return {
-      scope: [t('Waiting for your decision', 'Menunggu keputusan Anda'), kind && APPROVAL_KINDS[kind].name[language], person?.name],
+      scope: [
+        t('Waiting for your decision', 'Menunggu keputusan Anda'),
+        kind && APPROVAL_KINDS[kind].name[language],
+        person?.name,
+      ],
       text: count === 0 ? t('Nothing.', 'Tidak ada.') : `${countText(count, 'request', caller)}.`,
       tables: tableOf(
         items,
         [
           [t('From', 'Dari'), 'text', (it) => it.name],
-          [t('Request', 'Pengajuan'), 'text', (it) => [it.subject[language], it.summary[language]].filter(Boolean).join(' · ')],
-          items.some((it) => it.amount) && [t('Amount', 'Jumlah'), 'rupiah', (it) => it.amount, count === items.length ? 'sum' : undefined],
+          [
+            t('Request', 'Pengajuan'),
+            'text',
+            (it) => [it.subject[language], it.summary[language]].filter(Boolean).join(' · '),
+          ],
+          items.some((it) => it.amount) && [
+            t('Amount', 'Jumlah'),
+            'rupiah',
+            (it) => it.amount,
+            count === items.length ? 'sum' : undefined,
+          ],
         ],
         { count, row: (it) => ({ link: APPROVAL_KINDS[it.kind].link(it.id) }) },
       ),

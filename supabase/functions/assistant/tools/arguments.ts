@@ -30,7 +30,10 @@ export function period<Usual extends Period | undefined = undefined>(
       throw new Unclear(
         read
           ? t('I can cover a year at most.', 'Saya hanya bisa merangkum paling lama setahun.')
-          : t(`I cannot tell which dates “${typed}” means.`, `Saya tidak tahu “${typed}” itu tanggal berapa.`),
+          : t(
+              `I cannot tell which dates “${typed}” means.`,
+              `Saya tidak tahu “${typed}” itu tanggal berapa.`,
+            ),
         [
           option(t('Today', 'Hari ini'), justToday(today)),
           option(t('This week', 'Minggu ini'), weekOf(today)),
@@ -51,12 +54,18 @@ export const oneOf = <const Value extends string>(
   write: (value) => value,
   read(typed, { note, t }) {
     const value = values.find((each) => each === typed);
-    if (typed && !value) note(t(`I cannot narrow this to “${typed}”.`, `Saya tidak bisa menyaring menurut “${typed}”.`));
+    if (typed && !value)
+      note(
+        t(`I cannot narrow this to “${typed}”.`, `Saya tidak bisa menyaring menurut “${typed}”.`),
+      );
     return value;
   },
 });
 
-export const text = (about: string): Argument<string | undefined> => ({ about, read: (typed) => typed });
+export const text = (about: string): Argument<string | undefined> => ({
+  about,
+  read: (typed) => typed,
+});
 
 const KINDS = {
   person: { en: 'member', id: 'anggota' },
@@ -70,7 +79,10 @@ async function lookUp(kind: NameKind, typed: string, asking: Asking): Promise<Na
   const { found, isExact } = matchNames(typed, entries);
   const [first, second] = found;
   if (second) {
-    throw new Unclear(t(`Which “${typed}” do you mean?`, `“${typed}” yang mana?`), found.slice(0, MOST_OPTIONS));
+    throw new Unclear(
+      t(`Which “${typed}” do you mean?`, `“${typed}” yang mana?`),
+      found.slice(0, MOST_OPTIONS),
+    );
   }
   if (!first) {
     const { en, id } = KINDS[kind];
@@ -96,12 +108,14 @@ export const person = (...oversees: Permission[]): Argument<Named | undefined> =
   read(typed, asking) {
     const { me, may, t } = asking;
     if (typed === 'me' || typed === me.id) return me;
-    if (may(...oversees)) return typed && typed !== 'all' ? lookUp('person', typed, asking) : undefined;
+    if (may(...oversees))
+      return typed && typed !== 'all' ? lookUp('person', typed, asking) : undefined;
 
     const own = matchNames(typed ?? '', [me]);
     if (!typed || (own.isExact && own.found.length > 0)) return me;
-    throw new Unclear(t('You can only see your own.', 'Anda hanya bisa melihat milik Anda sendiri.'), [
-      { id: 'me', name: t('Show mine', 'Lihat milik saya') },
-    ]);
+    throw new Unclear(
+      t('You can only see your own.', 'Anda hanya bisa melihat milik Anda sendiri.'),
+      [{ id: 'me', name: t('Show mine', 'Lihat milik saya') }],
+    );
   },
 });

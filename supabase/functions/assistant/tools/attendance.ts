@@ -21,7 +21,10 @@ const STATUSES = {
 const GROUPS = {
   present: { ...STATUSES.present, days: (it: Tally) => it.present },
   working: { ...status('On shift now', 'Sedang bekerja'), days: (it: Tally) => it.working },
-  wentHome: { ...status('Clocked out', 'Sudah pulang'), days: (it: Tally) => it.present - it.working },
+  wentHome: {
+    ...status('Clocked out', 'Sudah pulang'),
+    days: (it: Tally) => it.present - it.working,
+  },
   late: { ...STATUSES.late, days: (it: Tally) => it.late },
   onTime: { ...status('On time', 'Tepat waktu'), days: (it: Tally) => it.present - it.late },
   absent: { ...STATUSES.absent, days: (it: Tally) => it.absent },
@@ -39,11 +42,21 @@ function dayTable(days: Tally[], ofOne: boolean, caller: Caller) {
   return tableOf(
     days,
     [
-      ofOne ? [t('Date', 'Tanggal'), 'day', (it) => it.day] : [t('Name', 'Nama'), 'text', (it) => it.name],
-      ['Status', 'status', (it) => (it.leave && it.leaveKind ? LEAVE_NAMES[it.leaveKind] : statusOf(it))[language]],
+      ofOne
+        ? [t('Date', 'Tanggal'), 'day', (it) => it.day]
+        : [t('Name', 'Nama'), 'text', (it) => it.name],
+      [
+        'Status',
+        'status',
+        (it) => (it.leave && it.leaveKind ? LEAVE_NAMES[it.leaveKind] : statusOf(it))[language],
+      ],
       days.some((it) => it.inAt) && [t('In', 'Masuk'), 'time', (it) => it.inAt],
       days.some((it) => it.outAt) && [t('Out', 'Pulang'), 'time', (it) => it.outAt],
-      days.some((it) => it.late) && [t('Late by', 'Telat'), 'duration', (it) => it.lateSeconds * SECOND || null],
+      days.some((it) => it.late) && [
+        t('Late by', 'Telat'),
+        'duration',
+        (it) => it.lateSeconds * SECOND || null,
+      ],
     ],
     { row: (it) => ({ tone: statusOf(it).tone, link: dayLink(it, caller) }) },
   );
@@ -60,14 +73,20 @@ const countTable = (people: Tally[], groups: readonly Group[], { t, language }: 
         GROUPS[name].days,
         'sum',
       ]),
-      groups[0] === 'late' && [t('Late by', 'Lama telat'), 'duration', (it) => it.lateSeconds * SECOND, 'sum'],
+      groups[0] === 'late' && [
+        t('Late by', 'Lama telat'),
+        'duration',
+        (it) => it.lateSeconds * SECOND,
+        'sum',
+      ],
     ],
     { title: t('Days', 'Jumlah hari') },
   );
 
 export const attendance = defineTool({
   title: { en: 'Attendance', id: 'Kehadiran' },
-  about: 'Who is present, working now, late, absent or on leave, with clock-in times. Today unless a period is given.',
+  about:
+    'Who is present, working now, late, absent or on leave, with clock-in times. Today unless a period is given.',
   takes: {
     period: period('back', justToday),
     person: person('attendance'),
@@ -82,8 +101,12 @@ export const attendance = defineTool({
     const group = name && GROUPS[name];
 
     const all = await readTallies(args, caller);
-    const toCome = all.filter((it) => it.day && it.status === 'notInYet' && (!name || name === 'absent'));
-    const matching = group ? all.filter(group.days).sort((a, b) => group.days(b) - group.days(a)) : all;
+    const toCome = all.filter(
+      (it) => it.day && it.status === 'notInYet' && (!name || name === 'absent'),
+    );
+    const matching = group
+      ? all.filter(group.days).sort((a, b) => group.days(b) - group.days(a))
+      : all;
     const rows = group ? [...matching, ...toCome] : all;
 
     const unit = isOneDay ? 'person' : 'day';
@@ -91,15 +114,27 @@ export const attendance = defineTool({
       const label = each === 'leave' ? STATUSES.leave : GROUPS[each];
       return `${label[language]}: ${countText(sumOf(all, GROUPS[each].days), unit, caller)}.`;
     });
-    if (toCome.length > 0 && isOneDay) counts.push(`${STATUSES.notInYet[language]}: ${countText(toCome.length, unit, caller)}.`);
+    if (toCome.length > 0 && isOneDay)
+      counts.push(`${STATUSES.notInYet[language]}: ${countText(toCome.length, unit, caller)}.`);
 
-    const tables = args.person || isOneDay ? dayTable(rows, !!args.person, caller) : countTable(rows, name ? [name] : COUNTED, caller);
+    const tables =
+      args.person || isOneDay
+        ? dayTable(rows, !!args.person, caller)
+        : countTable(rows, name ? [name] : COUNTED, caller);
     const ownDay = `${tables[0]?.rows[0]?.cells[1] ?? t('No shift, schedule or leave', 'Tidak ada shift, jadwal atau izin')}.`;
     const isAhead = args.period.from > caller.today && name !== 'leave' && name !== 'sick';
     return {
-      scope: [t('Attendance', 'Kehadiran'), args.person?.name, args.project?.name, datesText(args.period, caller)],
+      scope: [
+        t('Attendance', 'Kehadiran'),
+        args.person?.name,
+        args.project?.name,
+        datesText(args.period, caller),
+      ],
       text: isAhead
-        ? t('That is still to come, so only approved leave is known.', 'Harinya belum tiba, jadi baru izin yang disetujui yang tercatat.')
+        ? t(
+            'That is still to come, so only approved leave is known.',
+            'Harinya belum tiba, jadi baru izin yang disetujui yang tercatat.',
+          )
         : args.person && isOneDay
           ? ownDay
           : counts.join(' '),

@@ -25,7 +25,9 @@ const flow = (lines: Line[], direction: Line['direction']) =>
   sumOf(lines, (line) => (line.direction === direction ? line.amount : 0));
 
 function breakdown(lines: Line[], heading: string, { t }: Caller) {
-  const groups = [...new Set(lines.map(({ key }) => key))].map((key) => lines.filter((line) => line.key === key));
+  const groups = [...new Set(lines.map(({ key }) => key))].map((key) =>
+    lines.filter((line) => line.key === key),
+  );
   return tableOf(groups, [
     [heading, 'text', ([first]) => first!.label],
     [t('In', 'Masuk'), 'rupiah', (group) => flow(group, 'in') || null, 'sum'],
@@ -35,7 +37,8 @@ function breakdown(lines: Line[], heading: string, { t }: Caller) {
 
 export const cashFlow = defineTool({
   title: { en: 'Cash flow', id: 'Arus kas' },
-  about: "The company's cash: all that came in and went out, and the balance. This month unless a period is given.",
+  about:
+    "The company's cash: all that came in and went out, and the balance. This month unless a period is given.",
   needs: ['finance'],
   takes: {
     period: period('back', (today) => monthOf(today)),
@@ -44,23 +47,37 @@ export const cashFlow = defineTool({
   },
   async run({ period: dates, project, show }, caller) {
     const { t, read, today, language } = caller;
-    const { summary, categories, projects } = await read('cash_flow', { p_from: dates.from, p_to: dates.to }, report);
+    const { summary, categories, projects } = await read(
+      'cash_flow',
+      { p_from: dates.from, p_to: dates.to },
+      report,
+    );
     const lines: Line[] =
       project || show
         ? projects
             .filter(({ id }) => !project || id === project.id)
             .map((it) => ({ ...it, key: it.id, label: it.name ?? t('No project', 'Tanpa proyek') }))
-        : categories.map((it) => ({ ...it, key: it.category, label: CASH_NAMES[it.category][language] }));
+        : categories.map((it) => ({
+            ...it,
+            key: it.category,
+            label: CASH_NAMES[it.category][language],
+          }));
     const [came, went] = [flow(lines, 'in'), flow(lines, 'out')];
     const [inflow, outflow, net] = [came, went, came - went].map(rupiahText);
 
     return {
       scope: [t('Cash flow', 'Arus kas'), project?.name, datesText(dates, caller)],
       text: sentences(
-        t(`In: ${inflow}. Out: ${outflow}. Net: ${net}.`, `Masuk: ${inflow}. Keluar: ${outflow}. Bersih: ${net}.`),
-        !project && `${dates.to < today ? t('Closing balance', 'Saldo akhir') : t('Balance now', 'Saldo sekarang')}: ${rupiahText(summary.closing)}.`,
+        t(
+          `In: ${inflow}. Out: ${outflow}. Net: ${net}.`,
+          `Masuk: ${inflow}. Keluar: ${outflow}. Bersih: ${net}.`,
+        ),
+        !project &&
+          `${dates.to < today ? t('Closing balance', 'Saldo akhir') : t('Balance now', 'Saldo sekarang')}: ${rupiahText(summary.closing)}.`,
       ),
-      tables: project ? [] : breakdown(lines, show ? t('Project', 'Proyek') : t('Category', 'Kategori'), caller),
+      tables: project
+        ? []
+        : breakdown(lines, show ? t('Project', 'Proyek') : t('Category', 'Kategori'), caller),
       link: { label: t('Cash flow', 'Arus kas'), path: `/cash?from=${dates.from}&to=${dates.to}` },
     };
   },

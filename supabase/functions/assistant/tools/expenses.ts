@@ -64,17 +64,26 @@ export const expenses = defineTool({
         project?.name,
         datesText(dates, caller),
       ],
-      text: sums.map((each) => `${STATUSES[each][language]}: ${rupiahText(found[each])}.`).join(' '),
+      text: sums
+        .map((each) => `${STATUSES[each][language]}: ${rupiahText(found[each])}.`)
+        .join(' '),
       tables: tableOf(
         found.items,
         [
-          [t('Expense', 'Pengeluaran'), 'text', (it) => it.note || EXPENSE_NAMES[it.category][language]],
+          [
+            t('Expense', 'Pengeluaran'),
+            'text',
+            (it) => it.note || EXPENSE_NAMES[it.category][language],
+          ],
           !member && [t('By', 'Oleh'), 'text', (it) => it.by],
           [t('Date', 'Tanggal'), 'day', (it) => it.date],
           [t('Amount', 'Jumlah'), 'rupiah', (it) => it.amount, status && found[status]],
           ['Status', 'status', (it) => STATUSES[it.status][language]],
         ],
-        { count: found.count, row: (it) => ({ tone: STATUSES[it.status].tone, link: `/expenses/${it.id}` }) },
+        {
+          count: found.count,
+          row: (it) => ({ tone: STATUSES[it.status].tone, link: `/expenses/${it.id}` }),
+        },
       ),
       link: { label: t('Expenses', 'Pengeluaran'), path: '/expenses' },
     };

@@ -20,7 +20,11 @@ export const hours = defineTool({
     const measure = args.show ? 'overtimeSeconds' : 'workedSeconds';
     const rows = all.filter((it) => it[measure] > 0);
     if (!args.person) rows.sort((a, b) => b[measure] - a[measure]);
-    const total = (of: typeof measure) => durationText(sumOf(all, (it) => it[of]), caller);
+    const total = (of: typeof measure) =>
+      durationText(
+        sumOf(all, (it) => it[of]),
+        caller,
+      );
 
     return {
       scope: [
@@ -32,16 +36,34 @@ export const hours = defineTool({
       text: sentences(
         !args.show && `${t('Worked', 'Total')}: ${total('workedSeconds')}.`,
         `${t('Overtime', 'Lembur')}: ${total('overtimeSeconds')}.`,
-        args.project && t('Overtime is of the whole day, on any project.', 'Lembur dihitung per hari, dari semua proyek.'),
-        all.some((it) => it.working) && t('A running shift counts once it is closed.', 'Shift yang masih berjalan belum dihitung.'),
+        args.project &&
+          t(
+            'Overtime is of the whole day, on any project.',
+            'Lembur dihitung per hari, dari semua proyek.',
+          ),
+        all.some((it) => it.working) &&
+          t(
+            'A running shift counts once it is closed.',
+            'Shift yang masih berjalan belum dihitung.',
+          ),
         all.some((it) => it.needsReview) &&
-          t('Overtime of an auto-closed shift waits for review.', 'Lembur dari shift yang ditutup otomatis menunggu ditinjau.'),
+          t(
+            'Overtime of an auto-closed shift waits for review.',
+            'Lembur dari shift yang ditutup otomatis menunggu ditinjau.',
+          ),
       ),
       tables: tableOf(
         rows,
         [
-          args.person ? [t('Date', 'Tanggal'), 'day', (it) => it.day] : [t('Name', 'Nama'), 'text', (it) => it.name],
-          !args.show && [t('Hours', 'Jam kerja'), 'duration', (it) => it.workedSeconds * SECOND, 'sum'],
+          args.person
+            ? [t('Date', 'Tanggal'), 'day', (it) => it.day]
+            : [t('Name', 'Nama'), 'text', (it) => it.name],
+          !args.show && [
+            t('Hours', 'Jam kerja'),
+            'duration',
+            (it) => it.workedSeconds * SECOND,
+            'sum',
+          ],
           [t('Overtime', 'Lembur'), 'duration', (it) => it.overtimeSeconds * SECOND, 'sum'],
         ],
         { row: (it) => ({ link: dayLink(it, caller) }) },

@@ -54,7 +54,10 @@ const help: Tool = defineTool({
     return show === 'drafts'
       ? { text: t('What shall I draft?', 'Mau mencatat apa?'), choices: menuOf(caller, true) }
       : {
-          text: t('Ask in your own words, send a PDF or Excel file, or pick one:', 'Tanya dengan kata-kata sendiri, kirim berkas PDF atau Excel, atau pilih:'),
+          text: t(
+            'Ask in your own words, send a PDF or Excel file, or pick one:',
+            'Tanya dengan kata-kata sendiri, kirim berkas PDF atau Excel, atau pilih:',
+          ),
           choices: menuOf(caller),
         };
   },
@@ -64,7 +67,8 @@ export const TOOLS = { ...MENU, open_screen: openScreen, help };
 
 export type ToolName = keyof typeof TOOLS;
 
-export const toolNamed = (name: string) => (Object.hasOwn(TOOLS, name) ? TOOLS[name as ToolName] : undefined);
+export const toolNamed = (name: string) =>
+  Object.hasOwn(TOOLS, name) ? TOOLS[name as ToolName] : undefined;
 
 /** The calls that the caller may make, each under its tool's title. */
 export const choicesOf = (calls: ToolCall[], { may, language }: Caller): Choice[] =>
@@ -75,6 +79,9 @@ export const choicesOf = (calls: ToolCall[], { may, language }: Caller): Choice[
 
 export function menuOf(caller: Caller, ofDrafts = false): Choice[] {
   const names = Object.keys(MENU).filter((name) => name.startsWith('draft_') === ofDrafts);
-  const toDrafts = !ofDrafts && menuOf(caller, true).length > 0 ? [{ tool: 'help', args: { show: 'drafts' } }] : [];
+  const toDrafts =
+    !ofDrafts && menuOf(caller, true).length > 0
+      ? [{ tool: 'help', args: { show: 'drafts' } }]
+      : [];
   return choicesOf([...names.map((tool) => ({ tool, args: {} })), ...toDrafts], caller);
 }

@@ -44,7 +44,8 @@ const page = z.object({
 
 export const invoicesAndBills = defineTool({
   title: { en: 'Invoices and bills', id: 'Faktur dan tagihan' },
-  about: 'Invoices that clients owe the company, and bills that it owes suppliers. The unpaid ones unless a status or period is given.',
+  about:
+    'Invoices that clients owe the company, and bills that it owes suppliers. The unpaid ones unless a status or period is given.',
   needs: ['finance'],
   takes: {
     period: period('ahead'),
@@ -57,29 +58,62 @@ export const invoicesAndBills = defineTool({
     const { t, read, today, language } = caller;
     const wanted = args.status ?? (args.period ? 'any' : 'unpaid');
     // What is overdue or unpaid this month includes what fell due before it.
-    const isNow = args.period && args.period.from <= today && today <= args.period.to && ['overdue', 'unpaid', 'partial'].includes(wanted);
+    const isNow =
+      args.period &&
+      args.period.from <= today &&
+      today <= args.period.to &&
+      ['overdue', 'unpaid', 'partial'].includes(wanted);
     const dates = isNow ? undefined : args.period;
-    const filter = { p_limit: MOST_ROWS, p_project: args.project?.id, p_from: dates?.from, p_to: dates?.to };
+    const filter = {
+      p_limit: MOST_ROWS,
+      p_project: args.project?.id,
+      p_from: dates?.from,
+      p_to: dates?.to,
+    };
     const find = (kinds: readonly (typeof KINDS)[number][], p_search: string, p_status: string) =>
-      Promise.all(kinds.map(async (kind) => ({ kind, ...(await read('assistant_invoices', { ...filter, p_kind: kind, p_search, p_status }, page)) })));
+      Promise.all(
+        kinds.map(async (kind) => ({
+          kind,
+          ...(await read(
+            'assistant_invoices',
+            { ...filter, p_kind: kind, p_search, p_status },
+            page,
+          )),
+        })),
+      );
 
     // People call both kinds "tagihan", so a name is looked for among both.
-    const search = await usableSearch(args.search, async (words) => sumOf(await find(KINDS, words, 'any'), (it) => it.count), caller);
+    const search = await usableSearch(
+      args.search,
+      async (words) => sumOf(await find(KINDS, words, 'any'), (it) => it.count),
+      caller,
+    );
     const kinds = args.kind && !search ? [args.kind] : KINDS;
     const lists = await find(kinds, search, wanted);
-    const again = { status: args.status ?? '', project: args.project?.id ?? '', period: periodArgument(args.period) ?? '' };
+    const again = {
+      status: args.status ?? '',
+      project: args.project?.id ?? '',
+      period: periodArgument(args.period) ?? '',
+    };
 
     const lines = lists.map(({ kind, count, total, left, overdue }) =>
       sentences(
         `${NAMES[kind][language]}:`,
         count === 0 ? t('none.', 'tidak ada.') : `${countText(count, kind, caller)},`,
-        count > 0 && (left > 0 ? t(`${rupiahText(left)} still to be paid.`, `sisa ${rupiahText(left)}.`) : `${rupiahText(total)}.`),
-        overdue > 0 && wanted !== 'overdue' && `${STATUSES.overdue[language]}: ${rupiahText(overdue)}.`,
+        count > 0 &&
+          (left > 0
+            ? t(`${rupiahText(left)} still to be paid.`, `sisa ${rupiahText(left)}.`)
+            : `${rupiahText(total)}.`),
+        overdue > 0 &&
+          wanted !== 'overdue' &&
+          `${STATUSES.overdue[language]}: ${rupiahText(overdue)}.`,
       ),
     );
     return {
       scope: [
-        wanted === 'unpaid' || (wanted === 'due' && !dates) ? t('Not yet paid in full', 'Belum lunas') : STATUSES[wanted][language],
+        wanted === 'unpaid' || (wanted === 'due' && !dates)
+          ? t('Not yet paid in full', 'Belum lunas')
+          : STATUSES[wanted][language],
         search && `“${search}”`,
         args.project?.name,
         dates ? datesText(dates, caller) : t('as of now', 'saat ini'),
@@ -93,13 +127,21 @@ export const invoicesAndBills = defineTool({
         tableOf(
           items,
           [
-            [kind === 'bill' ? t('Supplier', 'Pemasok') : t('Client', 'Klien'), 'text', (it) => [it.party, it.number].filter(Boolean).join(' · ')],
+            [
+              kind === 'bill' ? t('Supplier', 'Pemasok') : t('Client', 'Klien'),
+              'text',
+              (it) => [it.party, it.number].filter(Boolean).join(' · '),
+            ],
             [t('Due', 'Jatuh tempo'), 'day', (it) => it.dueDate],
             ['Total', 'rupiah', (it) => it.total, total],
             left > 0 && [t('To be paid', 'Sisa'), 'rupiah', (it) => it.total - it.paid, left],
             ['Status', 'status', (it) => STATUSES[it.status][language]],
           ],
-          { count, title: NAMES[kind][language], row: (it) => ({ tone: STATUSES[it.status].tone, link: `/${kind}s/${it.id}` }) },
+          {
+            count,
+            title: NAMES[kind][language],
+            row: (it) => ({ tone: STATUSES[it.status].tone, link: `/${kind}s/${it.id}` }),
+          },
         ),
       ),
     };

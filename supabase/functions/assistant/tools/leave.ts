@@ -22,9 +22,14 @@ export const myLeave = defineTool({
   takes: {},
   async run(_, caller) {
     const { t, read, language, me } = caller;
-    const { items, tally } = await read('leave_page', { p_team: false, p_search: '', p_offset: 0, p_limit: MOST_ROWS }, page);
+    const { items, tally } = await read(
+      'leave_page',
+      { p_team: false, p_search: '', p_offset: 0, p_limit: MOST_ROWS },
+      page,
+    );
     const taken = LEAVE_KINDS.map(
-      (kind) => `${LEAVE_NAMES[kind][language].toLowerCase()} ${countText(tally.days[kind], 'day', caller)}`,
+      (kind) =>
+        `${LEAVE_NAMES[kind][language].toLowerCase()} ${countText(tally.days[kind], 'day', caller)}`,
     ).join(', ');
     return {
       scope: [t('Leave', 'Izin dan cuti'), me.name],

@@ -39,7 +39,11 @@ interface Filter {
 export async function findProducts(typed: string, asking: Asking, filter: Filter = {}) {
   const { lowOnly, warehouseId, limit = LARGEST_PAGE } = filter;
   const search = (words: string[]) =>
-    asking.read('stock_list', { p_search: words.join(' '), p_low_only: lowOnly, p_warehouse: warehouseId, p_limit: limit }, page);
+    asking.read(
+      'stock_list',
+      { p_search: words.join(' '), p_low_only: lowOnly, p_warehouse: warehouseId, p_limit: limit },
+      page,
+    );
 
   let words = wordsOf(typed);
   let found = await search(words);
@@ -62,11 +66,21 @@ export async function findProducts(typed: string, asking: Asking, filter: Filter
   };
 }
 
-export async function noSuchProduct(typed: string, tool: string, { t, directory }: Caller): Promise<Answer> {
+export async function noSuchProduct(
+  typed: string,
+  tool: string,
+  { t, directory }: Caller,
+): Promise<Answer> {
   const words = (await directory()).productWords.map((name) => ({ id: name, name }));
-  const options = [...similarNames(typed, words), { id: '', name: t('All products', 'Semua produk') }];
+  const options = [
+    ...similarNames(typed, words),
+    { id: '', name: t('All products', 'Semua produk') },
+  ];
   return {
     text: t(`No product matches “${typed}”.`, `Tidak ada produk yang cocok dengan “${typed}”.`),
-    choices: options.map(({ id, name }) => ({ label: name, call: { tool, args: { product: id } } })),
+    choices: options.map(({ id, name }) => ({
+      label: name,
+      call: { tool, args: { product: id } },
+    })),
   };
 }

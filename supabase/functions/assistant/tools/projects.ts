@@ -24,7 +24,9 @@ const PARTS = {
 const cost = z.object({
   budget: z.number(),
   total: z.number(),
-  parts: z.array(z.object({ part: z.enum(['materials', 'expenses', 'labour']), amount: z.number() })),
+  parts: z.array(
+    z.object({ part: z.enum(['materials', 'expenses', 'labour']), amount: z.number() }),
+  ),
 });
 
 const card = z.object({
@@ -32,14 +34,23 @@ const card = z.object({
   name: z.string(),
   client: z.string().nullable(),
   status: projectStatus,
-  progress: z.object({ percent: z.number(), tasks: z.number(), done: z.number(), overdue: z.number() }),
+  progress: z.object({
+    percent: z.number(),
+    tasks: z.number(),
+    done: z.number(),
+    overdue: z.number(),
+  }),
   cost: cost.nullable(),
 });
 
 type Card = z.output<typeof card>;
 
 export async function readProjects(
-  { project, status: only, withCost = false }: { project?: Named; status?: ProjectStatus; withCost?: boolean },
+  {
+    project,
+    status: only,
+    withCost = false,
+  }: { project?: Named; status?: ProjectStatus; withCost?: boolean },
   { read }: Caller,
 ) {
   const args = { p_project: project?.id, p_status: only, p_with_cost: withCost };
@@ -62,11 +73,19 @@ function oneProject(project: Card, caller: Caller): Answer {
   return {
     scope: [project.name, project.client, STATUSES[project.status][language]],
     text: sentences(
-      t(`Progress: ${percent}%, with ${done} of ${countText(tasks, 'task', caller)} done.`, `Progres: ${percent}%, ${done} dari ${tasks} tugas selesai.`),
+      t(
+        `Progress: ${percent}%, with ${done} of ${countText(tasks, 'task', caller)} done.`,
+        `Progres: ${percent}%, ${done} dari ${tasks} tugas selesai.`,
+      ),
       overdue > 0 && t(`Overdue: ${overdue}.`, `Lewat tenggat: ${overdue}.`),
       project.cost && `${costLabel(project.cost, caller)}: ${rupiahText(project.cost.total)}.`,
-      project.cost && left !== null && `${t('Budget', 'Anggaran')}: ${rupiahText(project.cost.budget)},`,
-      left !== null && (left < 0 ? t(`over by ${rupiahText(-left)}.`, `terlampaui ${rupiahText(-left)}.`) : t(`${rupiahText(left)} left.`, `sisa ${rupiahText(left)}.`)),
+      project.cost &&
+        left !== null &&
+        `${t('Budget', 'Anggaran')}: ${rupiahText(project.cost.budget)},`,
+      left !== null &&
+        (left < 0
+          ? t(`over by ${rupiahText(-left)}.`, `terlampaui ${rupiahText(-left)}.`)
+          : t(`${rupiahText(left)} left.`, `sisa ${rupiahText(left)}.`)),
     ),
     tables: tableOf(project.cost?.parts ?? [], [
       [t('Cost', 'Biaya'), 'text', (it) => PARTS[it.part][language]],
@@ -98,32 +117,53 @@ export const projects = defineTool({
     const { t, may, note, language } = caller;
     const { project, show } = args;
     if (show === 'cost' && !may('projectsManage')) {
-      note(t('You do not have access to costs and budgets.', 'Anda tidak punya akses ke biaya dan anggaran.'));
+      note(
+        t(
+          'You do not have access to costs and budgets.',
+          'Anda tidak punya akses ke biaya dan anggaran.',
+        ),
+      );
     }
     const cards = await readProjects({ ...args, withCost: show === 'cost' || !!project }, caller);
     if (project) {
-      const answer = show === 'team' ? await teamOf(project, caller) : oneProject(cards[0]!, caller);
-      return { ...answer, link: { label: t('Open the project', 'Buka proyek'), path: `/projects/${project.id}` } };
+      const answer =
+        show === 'team' ? await teamOf(project, caller) : oneProject(cards[0]!, caller);
+      return {
+        ...answer,
+        link: { label: t('Open the project', 'Buka proyek'), path: `/projects/${project.id}` },
+      };
     }
 
     const anyCost = cards[0]?.cost ?? undefined;
     const late = cards.some((it) => it.progress.overdue > 0);
     if (anyCost) cards.sort((a, b) => (b.cost?.total ?? 0) - (a.cost?.total ?? 0));
     return {
-      scope: [t('Projects', 'Proyek'), args.status ? STATUSES[args.status][language].toLowerCase() : t('not finished', 'belum selesai')],
-      text: cards.length === 0 ? t('None.', 'Tidak ada.') : `${countText(cards.length, 'project', caller)}.`,
+      scope: [
+        t('Projects', 'Proyek'),
+        args.status
+          ? STATUSES[args.status][language].toLowerCase()
+          : t('not finished', 'belum selesai'),
+      ],
+      text:
+        cards.length === 0
+          ? t('None.', 'Tidak ada.')
+          : `${countText(cards.length, 'project', caller)}.`,
       tables: tableOf(
         cards,
         [
           [t('Project', 'Proyek'), 'text', (it) => it.name],
           [t('Progress', 'Progres'), 'percent', (it) => it.progress.percent],
-          !anyCost && late && [t('Overdue tasks', 'Tugas terlambat'), 'count', (it) => it.progress.overdue],
+          !anyCost &&
+            late && [t('Overdue tasks', 'Tugas terlambat'), 'count', (it) => it.progress.overdue],
           !anyCost && ['Status', 'status', (it) => STATUSES[it.status][language]],
           anyCost && [t('Cost', 'Biaya'), 'rupiah', (it) => it.cost?.total ?? null, 'sum'],
           anyCost && [t('Budget', 'Anggaran'), 'rupiah', (it) => it.cost?.budget || null, 'sum'],
           anyCost && [t('Left', 'Sisa'), 'rupiah', budgetLeft],
         ],
-        { title: anyCost && costLabel(anyCost, caller), row: (it) => ({ tone: STATUSES[it.status].tone, link: `/projects/${it.id}` }) },
+        {
+          title: anyCost && costLabel(anyCost, caller),
+          row: (it) => ({ tone: STATUSES[it.status].tone, link: `/projects/${it.id}` }),
+        },
       ),
     };
   },

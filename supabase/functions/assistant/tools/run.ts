@@ -14,7 +14,12 @@ const unusablePeriod: ReturnType<typeof period<undefined>> = {
     const asked = await period('back').read(typed, asking);
     if (asked && (asked.from !== asking.today || asked.to !== asking.today)) {
       const dates = datesText(asked, asking);
-      asking.note(asking.t(`This is how it stands now, not for ${dates}.`, `Ini keadaan sekarang, bukan untuk ${dates}.`));
+      asking.note(
+        asking.t(
+          `This is how it stands now, not for ${dates}.`,
+          `Ini keadaan sekarang, bukan untuk ${dates}.`,
+        ),
+      );
     }
     return asked;
   },
@@ -62,32 +67,53 @@ async function run(call: ToolCall, caller: Caller) {
   if (!tool) throw new Refusal('invalid');
   const notes: string[] = [];
   const settled = structuredClone(call);
-  const { scope = [], ...reply } = await answerOf(tool, settled, { ...caller, note: (text) => notes.push(text) });
+  const { scope = [], ...reply } = await answerOf(tool, settled, {
+    ...caller,
+    note: (text) => notes.push(text),
+  });
   return { reply, notes, settled, heading: scope.filter(Boolean).join(' · ') };
 }
 
 export const MOST_CALLS = 4;
 
 /** One reply to all the calls. Its notes come first, so that no figure is read without them. */
-export async function runCalls(calls: ToolCall[], caller: Caller, notes: string[] = []): Promise<Reply> {
+export async function runCalls(
+  calls: ToolCall[],
+  caller: Caller,
+  notes: string[] = [],
+): Promise<Reply> {
   // A reply has room for one draft.
   const [draft] = calls.filter(({ tool }) => tool.startsWith('draft_'));
-  const kept = calls.filter((call) => call === draft || !call.tool.startsWith('draft_')).slice(0, MOST_CALLS);
+  const kept = calls
+    .filter((call) => call === draft || !call.tool.startsWith('draft_'))
+    .slice(0, MOST_CALLS);
   const results = await Promise.all(kept.map((call) => run(call, caller)));
 
   const allNotes = new Set([...notes, ...results.flatMap((result) => result.notes)]);
   if (kept.length < calls.length) {
-    allNotes.add(caller.t('I did only part of that. Send the rest by itself.', 'Baru sebagian yang saya kerjakan. Kirim sisanya terpisah.'));
+    allNotes.add(
+      caller.t(
+        'I did only part of that. Send the rest by itself.',
+        'Baru sebagian yang saya kerjakan. Kirim sisanya terpisah.',
+      ),
+    );
   }
   const paragraphs = [[...allNotes], ...results.map(({ heading, reply }) => [heading, reply.text])];
   const tables = results.flatMap(({ heading, reply }) =>
-    (reply.tables ?? []).map((table) => (kept.length > 1 ? { ...table, title: [heading, table.title].filter(Boolean).join(' · ') } : table)),
+    (reply.tables ?? []).map((table) =>
+      kept.length > 1
+        ? { ...table, title: [heading, table.title].filter(Boolean).join(' · ') }
+        : table,
+    ),
   );
   const choices = results.flatMap(({ reply }) => reply.choices ?? []);
 
   return {
     ...Object.assign({}, ...results.map(({ reply }) => reply).reverse()),
-    text: paragraphs.map((lines) => lines.filter(Boolean).join('\n')).filter(Boolean).join('\n\n'),
+    text: paragraphs
+      .map((lines) => lines.filter(Boolean).join('\n'))
+      .filter(Boolean)
+      .join('\n\n'),
     tables: tables.length > 0 ? tables : undefined,
     choices: choices.length > 0 ? choices : undefined,
     answers: results.map(({ settled }) => settled),

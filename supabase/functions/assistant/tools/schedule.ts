@@ -9,7 +9,13 @@ const planned = z.object({
   count: z.number(),
   people: z.number(),
   items: z.array(
-    z.object({ name: z.string(), day: z.string(), project: z.string(), startsAt: z.number(), endsAt: z.number() }),
+    z.object({
+      name: z.string(),
+      day: z.string(),
+      project: z.string(),
+      startsAt: z.number(),
+      endsAt: z.number(),
+    }),
   ),
 });
 
@@ -26,12 +32,23 @@ export const schedule = defineTool({
     const { from, to } = args.period;
     const { count, people, items } = await read(
       'assistant_schedule',
-      { p_from: from, p_to: to, p_limit: MOST_ROWS, p_member: args.person?.id, p_project: args.project?.id },
+      {
+        p_from: from,
+        p_to: to,
+        p_limit: MOST_ROWS,
+        p_member: args.person?.id,
+        p_project: args.project?.id,
+      },
       planned,
     );
     const shifts = countText(count, 'shift', caller);
     return {
-      scope: [t('Schedule', 'Jadwal'), args.person?.name, args.project?.name, datesText(args.period, caller)],
+      scope: [
+        t('Schedule', 'Jadwal'),
+        args.person?.name,
+        args.project?.name,
+        datesText(args.period, caller),
+      ],
       text:
         count === 0
           ? t('Nothing is scheduled.', 'Tidak ada jadwal.')

@@ -23,7 +23,11 @@ function oneProduct(item: Product, warehouse: Named | undefined, { t }: Caller):
     text: sentences(
       `${quantityText(heldIn(warehouse, item), unit)}.`,
       item.low && t(`Low: the minimum is ${least}.`, `Menipis: minimumnya ${least}.`),
-      unitCost !== null && t(`It costs ${rupiahText(unitCost)} per ${unit}.`, `Harganya ${rupiahText(unitCost)} per ${unit}.`),
+      unitCost !== null &&
+        t(
+          `It costs ${rupiahText(unitCost)} per ${unit}.`,
+          `Harganya ${rupiahText(unitCost)} per ${unit}.`,
+        ),
     ),
     tables: tableOf(
       item.levels,
@@ -38,7 +42,10 @@ function oneProduct(item: Product, warehouse: Named | undefined, { t }: Caller):
 }
 
 const tooMany = ({ t }: Caller) =>
-  t('That fits too many products, so these are only the first.', 'Produk yang cocok terlalu banyak, jadi ini hanya sebagian.');
+  t(
+    'That fits too many products, so these are only the first.',
+    'Produk yang cocok terlalu banyak, jadi ini hanya sebagian.',
+  );
 
 const productName = text("Words of the product's name, or its SKU.");
 
@@ -46,7 +53,11 @@ export const stock = defineTool({
   title: { en: 'Stock', id: 'Stok' },
   about: 'How much of a product is in stock and what it costs, or what is low.',
   needs: STOCK_PERMISSIONS,
-  takes: { product: productName, warehouse: named('warehouse'), status: oneOf('Only what is low or out.', ['low']) },
+  takes: {
+    product: productName,
+    warehouse: named('warehouse'),
+    status: oneOf('Only what is low or out.', ['low']),
+  },
   async run({ product, warehouse, status }, caller) {
     const { t, note } = caller;
     const lowOnly = status === 'low';
@@ -58,18 +69,31 @@ export const stock = defineTool({
     if (product && !isNamed) note(nothingMatches(product, caller));
 
     const isAll = !isNamed && !warehouse;
-    const filter = { lowOnly, warehouseId: lowOnly ? undefined : warehouse?.id, limit: isAll ? MOST_ROWS : undefined };
+    const filter = {
+      lowOnly,
+      warehouseId: lowOnly ? undefined : warehouse?.id,
+      limit: isAll ? MOST_ROWS : undefined,
+    };
     const { items, totals, isCut } = isNamed ? matching : await findProducts('', caller, filter);
     if (isCut && !isAll) note(tooMany(caller));
     const count = isAll ? totals[lowOnly ? 'low' : 'products'] : items.length;
 
     return {
-      scope: [lowOnly && !isNamed ? t('Low stock', 'Stok menipis') : t('Stock', 'Stok'), isNamed && `“${product}”`, warehouse?.name],
+      scope: [
+        lowOnly && !isNamed ? t('Low stock', 'Stok menipis') : t('Stock', 'Stok'),
+        isNamed && `“${product}”`,
+        warehouse?.name,
+      ],
       text: sentences(
         count === 0 ? t('None.', 'Tidak ada.') : `${countText(count, 'product', caller)}.`,
         isAll && !lowOnly && totals.low > 0 && `${t('Low', 'Menipis')}: ${totals.low}.`,
-        isAll && !lowOnly && !!totals.value && `${t('Value', 'Nilai stok')}: ${rupiahText(totals.value)}.`,
-        warehouse && items.some((it) => it.low) && t('Low goes by all warehouses together.', 'Menipis dihitung dari semua gudang.'),
+        isAll &&
+          !lowOnly &&
+          !!totals.value &&
+          `${t('Value', 'Nilai stok')}: ${rupiahText(totals.value)}.`,
+        warehouse &&
+          items.some((it) => it.low) &&
+          t('Low goes by all warehouses together.', 'Menipis dihitung dari semua gudang.'),
       ),
       tables: tableOf(
         items,
@@ -77,23 +101,48 @@ export const stock = defineTool({
           [t('Product', 'Produk'), 'text', (it) => it.name],
           [t('In stock', 'Stok'), 'decimal', (it) => heldIn(warehouse, it)],
           lowOnly && ['Minimum', 'decimal', (it) => it.minQty],
-          isNamed && totals.value !== null && [t('Unit cost', 'Harga satuan'), 'rupiah', (it) => it.unitCost],
-          (isNamed || !lowOnly) && items.some((it) => it.low) && ['Status', 'status', (it) => (it.low ? t('Low', 'Menipis') : null)],
+          isNamed &&
+            totals.value !== null && [
+              t('Unit cost', 'Harga satuan'),
+              'rupiah',
+              (it) => it.unitCost,
+            ],
+          (isNamed || !lowOnly) &&
+            items.some((it) => it.low) && [
+              'Status',
+              'status',
+              (it) => (it.low ? t('Low', 'Menipis') : null),
+            ],
         ],
-        { count, row: (it) => ({ unit: it.unit, link: pathOf(it), tone: it.low ? 'warning' : undefined }) },
+        {
+          count,
+          row: (it) => ({ unit: it.unit, link: pathOf(it), tone: it.low ? 'warning' : undefined }),
+        },
       ),
       link: { label: t('Stock', 'Stok'), path: '/stock' },
     };
   },
 });
 
-const used = z.array(z.object({ id: z.string(), name: z.string(), unit: z.string(), qty: decimal, cost: z.number().nullable() }));
+const used = z.array(
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    unit: z.string(),
+    qty: decimal,
+    cost: z.number().nullable(),
+  }),
+);
 
 export const materialUsage = defineTool({
   title: { en: 'Material usage', id: 'Pemakaian material' },
   about: 'How much material was used on projects. This month unless a period is given.',
   needs: STOCK_PERMISSIONS,
-  takes: { period: period('back', (today) => monthOf(today)), product: productName, project: named('project') },
+  takes: {
+    period: period('back', (today) => monthOf(today)),
+    product: productName,
+    project: named('project'),
+  },
   async run({ product, project, period: dates }, caller) {
     const { t, read, note } = caller;
     const matching = product ? await findProducts(product, caller) : undefined;
@@ -101,12 +150,23 @@ export const materialUsage = defineTool({
     if (matching?.isCut) note(tooMany(caller));
 
     const p_products = matching?.items.map(({ id }) => id);
-    const items = await read('assistant_usage', { p_products, p_project: project?.id, p_from: dates.from, p_to: dates.to }, used);
+    const items = await read(
+      'assistant_usage',
+      { p_products, p_project: project?.id, p_from: dates.from, p_to: dates.to },
+      used,
+    );
     const hasCost = items.some((it) => it.cost !== null);
     return {
-      scope: [t('Material usage', 'Pemakaian material'), product && `“${product}”`, project?.name, datesText(dates, caller)],
+      scope: [
+        t('Material usage', 'Pemakaian material'),
+        product && `“${product}”`,
+        project?.name,
+        datesText(dates, caller),
+      ],
       text: sentences(
-        items.length === 0 ? t('None.', 'Tidak ada.') : `${countText(items.length, 'product', caller)}.`,
+        items.length === 0
+          ? t('None.', 'Tidak ada.')
+          : `${countText(items.length, 'product', caller)}.`,
         hasCost && `${t('Cost', 'Biaya')}: ${rupiahText(sumOf(items, (it) => it.cost))}.`,
       ),
       tables: tableOf(

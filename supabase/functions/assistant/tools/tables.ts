@@ -22,12 +22,17 @@ export function tableOf<Item>(
   if (items.length === 0) return [];
   const columns = wanted.filter((column) => !!column);
   const shown = items.slice(0, MOST_ROWS);
-  const totals = columns.map(([, , cell, total]) => (total === 'sum' ? sumOf(items, cell) : (total ?? null)));
+  const totals = columns.map(([, , cell, total]) =>
+    total === 'sum' ? sumOf(items, cell) : (total ?? null),
+  );
   return [
     {
       title: more.title,
       columns: columns.map(([label, type]) => ({ label, type })),
-      rows: shown.map((item) => ({ cells: columns.map(([, , cell]) => cell(item)), ...more.row?.(item) })),
+      rows: shown.map((item) => ({
+        cells: columns.map(([, , cell]) => cell(item)),
+        ...more.row?.(item),
+      })),
       totals: items.length > 1 && totals.some((total) => total !== null) ? totals : undefined,
       rowsLeftOut: (more.count ?? items.length) - shown.length || undefined,
     },

@@ -35,12 +35,14 @@ const page = z.object({
 /** A project's people see all its tasks, but a worker who just says "tasks" means their own. */
 const assignee: ReturnType<typeof person> = {
   ...person(),
-  read: (typed, asking) => person().read(typed || (asking.may('projectsManage') ? 'all' : 'me'), asking),
+  read: (typed, asking) =>
+    person().read(typed || (asking.may('projectsManage') ? 'all' : 'me'), asking),
 };
 
 export const tasks = defineTool({
   title: { en: 'Tasks', id: 'Tugas' },
-  about: 'Tasks, the open ones unless a status is given. The period is of their due dates, or of when they were done.',
+  about:
+    'Tasks, the open ones unless a status is given. The period is of their due dates, or of when they were done.',
   needs: ['projects', 'projectsManage'],
   takes: {
     period: period('ahead'),
@@ -53,7 +55,12 @@ export const tasks = defineTool({
     const { t, read, today, language } = caller;
     const wanted = args.status ?? 'open';
     // "My tasks today" are all that are open, not only those that fall due.
-    const isNow = args.period && args.period.from <= today && today <= args.period.to && wanted !== 'due' && wanted !== 'done';
+    const isNow =
+      args.period &&
+      args.period.from <= today &&
+      today <= args.period.to &&
+      wanted !== 'due' &&
+      wanted !== 'done';
     const dates = isNow ? undefined : args.period;
     const find = (p_search: string, p_status: string) =>
       read(
@@ -70,7 +77,11 @@ export const tasks = defineTool({
         page,
       );
 
-    const search = await usableSearch(args.search, async (words) => (await find(words, 'any')).count, caller);
+    const search = await usableSearch(
+      args.search,
+      async (words) => (await find(words, 'any')).count,
+      caller,
+    );
     const { count, overdue, items } = await find(search, args.status ?? (search ? 'any' : 'open'));
     // Refuses a project that is closed to the caller, whose list would only look empty.
     if (count === 0 && args.project) await readProjects({ project: args.project }, caller);
@@ -82,7 +93,11 @@ export const tasks = defineTool({
         search && `“${search}”`,
         args.person?.name,
         args.project?.name,
-        dates && sentences(wanted !== 'done' && wanted !== 'due' && t('due', 'tenggat'), datesText(dates, caller)),
+        dates &&
+          sentences(
+            wanted !== 'done' && wanted !== 'due' && t('due', 'tenggat'),
+            datesText(dates, caller),
+          ),
         isNow && t('as of now, whenever due', 'saat ini, semua tenggat'),
       ],
       text: sentences(

@@ -12,7 +12,9 @@ export function datesText({ from, to }: Period, { language, today, t }: Caller) 
     [today]: t('today', 'hari ini'),
     [dayAfter(today, 1)]: t('tomorrow', 'besok'),
   };
-  return from === to && names[from] ? `${names[from]}, ${day(from)}` : periodText({ from, to }, language);
+  return from === to && names[from]
+    ? `${names[from]}, ${day(from)}`
+    : periodText({ from, to }, language);
 }
 
 const NOUNS = {
@@ -42,16 +44,26 @@ export function durationText(seconds: number, { t }: Caller) {
     .join(' ');
 }
 
-export const sentences = (...each: (string | false | null | undefined)[]) => each.filter(Boolean).join(' ');
+export const sentences = (...each: (string | false | null | undefined)[]) =>
+  each.filter(Boolean).join(' ');
 
 export const tookAs = (typed: string, meant: string, { t }: Caller) =>
   t(`I read “${typed}” as “${meant}”.`, `“${typed}” saya baca sebagai “${meant}”.`);
 
 export const leftOut = (words: string, { t }: Caller) =>
-  t(`This answer does not take “${words}” into account.`, `Jawaban ini tidak memperhitungkan “${words}”.`);
+  t(
+    `This answer does not take “${words}” into account.`,
+    `Jawaban ini tidak memperhitungkan “${words}”.`,
+  );
 
 export const nothingMatches = (search: string, { t }: Caller) =>
-  t(`Nothing matches “${search}”, so I left that out.`, `Tidak ada yang cocok dengan “${search}”, jadi kata itu saya abaikan.`);
+  t(
+    `Nothing matches “${search}”, so I left that out.`,
+    `Tidak ada yang cocok dengan “${search}”, jadi kata itu saya abaikan.`,
+  );
 
 export const noAccess = ({ t }: Caller) =>
-  t('You do not have access to this. An admin can give it.', 'Anda tidak punya akses ke sini. Admin bisa memberikannya.');
+  t(
+    'You do not have access to this. An admin can give it.',
+    'Anda tidak punya akses ke sini. Admin bisa memberikannya.',
+  );

@@ -54,6 +54,5 @@ export const draft = z.discriminatedUnion('kind', [
 export const draftOutcome = z.enum(Constants.public.Enums.draft_outcome);
 
 export type Named = z.output<typeof named>;
-export type DraftProduct = z.output<typeof draftProduct>;
 export type Draft = z.output<typeof draft>;
 export type DraftOutcome = z.output<typeof draftOutcome>;

@@ -4,7 +4,14 @@ import { CATEGORY, type Fact } from './facts.ts';
 import { firstOf, when } from './rule.ts';
 
 /** A sentence that has none of these, and an amount or a quantity, tells of something to record. */
-const NOT_NEW: Fact[] = ['isQuestion', 'change', 'approved', 'rejected', 'pending', 'first:approval'];
+const NOT_NEW: Fact[] = [
+  'isQuestion',
+  'change',
+  'approved',
+  'rejected',
+  'pending',
+  'first:approval',
+];
 const SPENDING: Fact[] = ['expense', 'claim', 'buy', 'paying', 'cost', 'spend'];
 const OWED: Fact[] = ['bill', 'invoice', 'debt', 'client'];
 
@@ -22,14 +29,30 @@ export const draftFor = firstOf<ToolName>([
     when('isCommand').and('about:task', 'about:job', 'second:assign'),
     when('first:assign').unless('question', 'who'),
     aTask.and('tellsSomeone'),
-    aTask.and('first:task', 'second:task').and('first:new', 'second:new', 'colon').unless('first:show'),
+    aTask
+      .and('first:task', 'second:task')
+      .and('first:new', 'second:new', 'colon')
+      .unless('first:show'),
   ],
-  ['draft_product', when('about:product').and('isCommand', 'new').unless('isQuestion', 'use', 'usage')],
+  [
+    'draft_product',
+    when('about:product').and('isCommand', 'new').unless('isQuestion', 'use', 'usage'),
+  ],
   [
     'draft_advance',
-    when('about:advance', 'about:borrow').and('isCommand', 'wants:advance', 'amount', 'number', 'borrow').unless(...NOT_NEW),
+    when('about:advance', 'about:borrow')
+      .and('isCommand', 'wants:advance', 'amount', 'number', 'borrow')
+      .unless(...NOT_NEW),
     when('about:advance', 'about:borrow').and('wants:amount').unless('who', 'change'),
-    when('wants:amount').unless('isQuestion', 'record', 'price', 'use', ...SPENDING, ...OWED, ...CATEGORY),
+    when('wants:amount').unless(
+      'isQuestion',
+      'record',
+      'price',
+      'use',
+      ...SPENDING,
+      ...OWED,
+      ...CATEGORY,
+    ),
   ],
   [
     'draft_bill',
@@ -39,18 +62,30 @@ export const draftFor = firstOf<ToolName>([
   ],
   [
     'draft_usage',
-    when('use', 'usage').and('isCommand', 'first:use', 'count').unless(...NOT_NEW, 'amount', 'leave', 'money'),
+    when('use', 'usage')
+      .and('isCommand', 'first:use', 'count')
+      .unless(...NOT_NEW, 'amount', 'leave', 'money'),
     // "Pakai 1.500 bata" has a number that could be rupiah.
-    when('use', 'usage').and('productName').and('number').unless(...NOT_NEW, ...SPENDING),
+    when('use', 'usage')
+      .and('productName')
+      .and('number')
+      .unless(...NOT_NEW, ...SPENDING),
   ],
   [
     'draft_expense',
     anExpense.and(...CATEGORY),
     anExpense.unless(...OWED, 'advance', 'pay'),
-    when('isCommand').and('expense', 'claim', 'cost', 'buy', ...CATEGORY).unless(...OWED, 'stock', 'count'),
+    when('isCommand')
+      .and('expense', 'claim', 'cost', 'buy', ...CATEGORY)
+      .unless(...OWED, 'stock', 'count'),
     when('wants:claim').unless(...NOT_NEW),
   ],
-  ['draft_usage', aQuantity.and('projectName', 'isCommand', 'outflow').unless('stock', 'buy', 'move', 'price', 'present', 'purchase')],
+  [
+    'draft_usage',
+    aQuantity
+      .and('projectName', 'isCommand', 'outflow')
+      .unless('stock', 'buy', 'move', 'price', 'present', 'purchase'),
+  ],
 ]);
 
 /** What the app does, and the assistant does not. */
@@ -71,5 +106,10 @@ export const screenFor = firstOf<Screen>([
   ['schedule', when('isCommand').and('second:schedule')],
   ['invoices', when('isCommand').and('invoice', 'client')],
   ['purchases', when('purchase').unless('approval', 'pending')],
-  ['map', when('position', 'where').and('personName', 'staff').unless('isAhead', 'schedule', 'task', 'work', 'present')],
+  [
+    'map',
+    when('position', 'where')
+      .and('personName', 'staff')
+      .unless('isAhead', 'schedule', 'task', 'work', 'present'),
+  ],
 ]);

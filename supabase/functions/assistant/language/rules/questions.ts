@@ -9,8 +9,21 @@ const TRADE: Fact[] = ['invoice', 'bill', 'supplier', 'client'];
 const CLAIM: Fact[] = ['expense', 'claim', ...CATEGORY];
 const GOODS: Fact[] = ['stock', 'product', 'productName'];
 
-const toDecide = when('approval', 'pending', 'request').unless(...TASK, ...TRADE, 'work', 'paying', 'pay', 'approved', 'rejected');
-const projectMoney = when(...PROJECT).unless(...CATEGORY.filter((it) => it !== 'materials'), 'cash', ...TRADE, ...TASK);
+const toDecide = when('approval', 'pending', 'request').unless(
+  ...TASK,
+  ...TRADE,
+  'work',
+  'paying',
+  'pay',
+  'approved',
+  'rejected',
+);
+const projectMoney = when(...PROJECT).unless(
+  ...CATEGORY.filter((it) => it !== 'materials'),
+  'cash',
+  ...TRADE,
+  ...TASK,
+);
 
 /** From the words that say most to those that say least. */
 export const questionFor = firstOf<ToolName>([
@@ -25,14 +38,18 @@ export const questionFor = firstOf<ToolName>([
     'advances',
     when('advance', 'borrow').unless('about:pay'),
     when('debt', 'receivable').and('personName', 'staff').unless('pay', 'payable'),
-    when('debt').and('isMine').unless(...TRADE, 'who'),
+    when('debt')
+      .and('isMine')
+      .unless(...TRADE, 'who'),
   ],
   [
     'pay',
     when('pay', 'payslip').unless(...PROJECT, ...TRADE),
     when('earn').and('isMine', ...PEOPLE),
     when('earn').unless('we', 'seesFinance'),
-    when('paying', 'paid', 'payable').and('isMine', 'personName', 'staff').unless(...TRADE, ...CLAIM, 'who'),
+    when('paying', 'paid', 'payable')
+      .and('isMine', 'personName', 'staff')
+      .unless(...TRADE, ...CLAIM, 'who'),
     when('tariff').unless('attendance', 'absent', 'progress', 'spend'),
   ],
   [
@@ -40,32 +57,67 @@ export const questionFor = firstOf<ToolName>([
     projectMoney.and('cost', 'pay'),
     projectMoney.and('spend', 'expense', 'money').unless('period', 'isMine', 'personName'),
   ],
-  ['cash_flow', when('inflow', 'outflow', 'cash').unless(...GOODS, ...CATEGORY, 'hours', 'clock', 'unpaid', 'cost')],
+  [
+    'cash_flow',
+    when('inflow', 'outflow', 'cash').unless(
+      ...GOODS,
+      ...CATEGORY,
+      'hours',
+      'clock',
+      'unpaid',
+      'cost',
+    ),
+  ],
   [
     'invoices_bills',
     when('invoice', 'bill', 'payable', 'debt', 'supplier'),
     when('client').unless(...PROJECT, ...TASK),
     when('unpaid', 'maturity').unless(...PROJECT, ...TASK, ...CLAIM, 'open'),
-    when('unpaid').and('howMuch').and('seesFinance').unless(...TASK),
+    when('unpaid')
+      .and('howMuch')
+      .and('seesFinance')
+      .unless(...TASK),
     when('paying').and('due', 'overdue', 'pending', 'unpaid'),
   ],
   ['tasks', when('task', 'unassigned'), when('job').unless('progress', 'cost', 'budget')],
   ['projects', when('progress', 'budget').unless('attendance', 'present')],
   ['material_usage', when('use', 'usage').unless('money', 'leave', 'cost', 'spend', 'left')],
-  ['stock', when('stock'), when('low').unless('hours', 'overtime', 'work', 'present', 'staff', 'money', 'balance')],
+  [
+    'stock',
+    when('stock'),
+    when('low').unless('hours', 'overtime', 'work', 'present', 'staff', 'money', 'balance'),
+  ],
   [
     'cash_flow',
     when('profit', 'earn'),
-    when('balance', 'money').and('seesFinance', 'we').unless(...CLAIM, 'leave', 'overtime', 'personName'),
+    when('balance', 'money')
+      .and('seesFinance', 'we')
+      .unless(...CLAIM, 'leave', 'overtime', 'personName'),
     // To those who see the cash, "pengeluaran" is all that went out.
-    when('expense', 'spend', 'paying').and('seesFinance').unless('isMine', ...PEOPLE, ...CATEGORY, 'claim', 'approved', 'rejected'),
+    when('expense', 'spend', 'paying')
+      .and('seesFinance')
+      .unless('isMine', ...PEOPLE, ...CATEGORY, 'claim', 'approved', 'rejected'),
   ],
-  ['expenses', when('expense', 'claim', 'spend', 'buy'), when('cost').unless('productName', 'overtime')],
+  [
+    'expenses',
+    when('expense', 'claim', 'spend', 'buy'),
+    when('cost').unless('productName', 'overtime'),
+  ],
   ['tasks', when('work').and('pending', 'open', 'due', 'todo').unless('hours')],
   ['attendance', when('late').unless(...PROJECT, 'hours'), when('late').and(...PEOPLE, 'period')],
   ['hours', when('hours', 'overtime').unless('schedule')],
-  ['schedule', when('dayOff').and('isAhead').unless(...PEOPLE)],
-  ['my_leave', when('leave', 'sick').and('isMine', 'left', 'balance', 'approved', 'rejected').unless(...PEOPLE)],
+  [
+    'schedule',
+    when('dayOff')
+      .and('isAhead')
+      .unless(...PEOPLE),
+  ],
+  [
+    'my_leave',
+    when('leave', 'sick')
+      .and('isMine', 'left', 'balance', 'approved', 'rejected')
+      .unless(...PEOPLE),
+  ],
   [
     'schedule',
     when('schedule'),
@@ -85,7 +137,9 @@ export const questionFor = firstOf<ToolName>([
     when('open', 'done', 'inProgress', 'todo').unless(...PROJECT, ...GOODS),
     when('overdue').and('isMine', 'personName'),
     // "What is late at Cibubur" is about its tasks, and "is Cibubur late" about the project.
-    when('projectName').and('first:question').and('second:open', 'second:overdue', 'second:todo', 'second:left'),
+    when('projectName')
+      .and('first:question')
+      .and('second:open', 'second:overdue', 'second:todo', 'second:left'),
   ],
 ]);
 
@@ -94,9 +148,13 @@ export const hintFor = firstOf<ToolName>([
   ['stock', when(...GOODS, 'price', 'materials'), when('store').unless('project')],
   [
     'attendance',
-    when(...PEOPLE).and('projectName').and('period', 'now'),
+    when(...PEOPLE)
+      .and('projectName')
+      .and('period', 'now'),
     when('who').and('projectName').unless('project', 'staff', 'client'),
-    when(...PEOPLE).and('in', 'left').unless(...PROJECT),
+    when(...PEOPLE)
+      .and('in', 'left')
+      .unless(...PROJECT),
   ],
   ['projects', when(...PROJECT)],
   ['stock', when('warehouseName'), when('left').and('hasOwnWords', ...CATEGORY)],
@@ -104,7 +162,13 @@ export const hintFor = firstOf<ToolName>([
   ['pay', when('money', 'paying', 'paid').unless('seesFinance')],
   ['invoices_bills', when('overdue', 'paying', 'paid').and('who', 'stranger')],
   ['tasks', when('overdue').unless('seesFinance')],
-  ['cash_flow', when('we').and('period').and('seesFinance').unless('hasOwnWords', 'isAhead', ...PEOPLE)],
+  [
+    'cash_flow',
+    when('we')
+      .and('period')
+      .and('seesFinance')
+      .unless('hasOwnWords', 'isAhead', ...PEOPLE),
+  ],
   ['help', when('help')],
 ]);
 

@@ -33,9 +33,19 @@ function formOf<Name extends string>(args: Typed<Name>, asking: Asking) {
   ) {
     const { data } = rule.safeParse(given);
     const shown = data === undefined || !given ? '' : type === 'day' ? String(data) : grouped(data);
-    fields.push({ type, name, label, value: type === 'text' ? given : shown, required: !rule.safeParse('').success });
+    fields.push({
+      type,
+      name,
+      label,
+      value: type === 'text' ? given : shown,
+      required: !rule.safeParse('').success,
+    });
     const was = args[name];
-    if (data === undefined) reject(name, was && t(`${label}: I cannot use “${was}”.`, `${label}: “${was}” tidak bisa dipakai.`));
+    if (data === undefined)
+      reject(
+        name,
+        was && t(`${label}: I cannot use “${was}”.`, `${label}: “${was}” tidak bisa dipakai.`),
+      );
     return data;
   }
 
@@ -46,33 +56,77 @@ function formOf<Name extends string>(args: Typed<Name>, asking: Asking) {
     typed,
 
     /** A deadline may be a period, whose last day it then is. Any other date must be one day. */
-    day(name: Name, label: string, { isDeadline = false, usual = '', rule = anyDay as z.ZodType<Day> }) {
+    day(
+      name: Name,
+      label: string,
+      { isDeadline = false, usual = '', rule = anyDay as z.ZodType<Day> },
+    ) {
       const words = args[name] ?? usual;
       const days = periodOf(wordsOf(words), { today, looks: isDeadline ? 'ahead' : 'back' });
-      return typed('day', name, label, rule, days && (isDeadline || days.from === days.to) ? days.to : words);
+      return typed(
+        'day',
+        name,
+        label,
+        rule,
+        days && (isDeadline || days.from === days.to) ? days.to : words,
+      );
     },
 
-    choice<Item extends Entry>(name: Name, label: string, items: Item[], more: { optional?: boolean; usual?: Item } = {}) {
+    choice<Item extends Entry>(
+      name: Name,
+      label: string,
+      items: Item[],
+      more: { optional?: boolean; usual?: Item } = {},
+    ) {
       const only = !more.optional && items.length === 1 ? items[0] : undefined;
       const given = args[name] ?? (more.usual ?? only)?.id ?? '';
       const { found, isExact } = matchNames(given, items);
       const item = found.length === 1 ? found[0] : undefined;
-      const options = [...new Set([...(item ? [] : found), ...items])].map(({ id, name: shown }) => ({ value: id, label: shown }));
-      fields.push({ type: 'choice', name, label, options, value: item?.id ?? '', required: !more.optional });
+      const options = [...new Set([...(item ? [] : found), ...items])].map(
+        ({ id, name: shown }) => ({ value: id, label: shown }),
+      );
+      fields.push({
+        type: 'choice',
+        name,
+        label,
+        options,
+        value: item?.id ?? '',
+        required: !more.optional,
+      });
 
       if (item && !isExact) note(tookAs(given, item.name, asking));
       if (item || (!given && more.optional)) return item ?? null;
-      if (items.length === 0) note(t(`${label}: there is none for you to choose yet.`, `${label}: belum ada yang bisa Anda pilih.`));
+      if (items.length === 0)
+        note(
+          t(
+            `${label}: there is none for you to choose yet.`,
+            `${label}: belum ada yang bisa Anda pilih.`,
+          ),
+        );
       const why =
         found.length > 1
-          ? t(`${label}: more than one matches “${given}”.`, `${label}: ada beberapa yang cocok dengan “${given}”.`)
-          : t(`${label}: “${given}” is not one that you can choose.`, `${label}: “${given}” tidak ada di pilihan Anda.`);
-      return reject(name, given && !z.guid().safeParse(given).success ? why : undefined) as undefined;
+          ? t(
+              `${label}: more than one matches “${given}”.`,
+              `${label}: ada beberapa yang cocok dengan “${given}”.`,
+            )
+          : t(
+              `${label}: “${given}” is not one that you can choose.`,
+              `${label}: “${given}” tidak ada di pilihan Anda.`,
+            );
+      return reject(
+        name,
+        given && !z.guid().safeParse(given).success ? why : undefined,
+      ) as undefined;
     },
   };
 }
 
-type Values = { [Kind in Draft['kind']]: { kind: Kind } & Record<Exclude<keyof Extract<Draft, { kind: Kind }>, 'id' | 'kind'>, unknown> };
+type Values = {
+  [Kind in Draft['kind']]: { kind: Kind } & Record<
+    Exclude<keyof Extract<Draft, { kind: Kind }>, 'id' | 'kind'>,
+    unknown
+  >;
+};
 
 interface DraftTool<Name extends string> extends Pick<Tool, 'title' | 'about' | 'needs'> {
   name: string;
@@ -89,7 +143,9 @@ interface DraftTool<Name extends string> extends Pick<Tool, 'title' | 'about' | 
 export const draftTool = <Name extends string>({ name, takes, fill, ...tool }: DraftTool<Name>) =>
   defineTool<Typed<string>>({
     ...tool,
-    takes: Object.fromEntries(Object.entries<string>({ ...takes, draftId: '' }).map(([arg, about]) => [arg, text(about)])),
+    takes: Object.fromEntries(
+      Object.entries<string>({ ...takes, draftId: '' }).map(([arg, about]) => [arg, text(about)]),
+    ),
     async run(given, asking) {
       const { t, language } = asking;
       const draftId = z.guid().safeParse(given.draftId).data ?? crypto.randomUUID();
@@ -100,11 +156,17 @@ export const draftTool = <Name extends string>({ name, takes, fill, ...tool }: D
 
       const { fields, unsettled } = filling;
       const form = { title: tool.title[language], fields, call: { tool: name, args: { draftId } } };
-      const missing = fields.filter((field) => unsettled.has(field.name)).map(({ label }) => label).join(', ');
+      const missing = fields
+        .filter((field) => unsettled.has(field.name))
+        .map(({ label }) => label)
+        .join(', ');
       return missing
         ? { text: t(`Please fill in: ${missing}.`, `Lengkapi dulu: ${missing}.`), form }
         : {
-            text: t('Check this draft. Nothing is saved until you confirm it.', 'Periksa draf ini. Belum tersimpan sampai Anda konfirmasi.'),
+            text: t(
+              'Check this draft. Nothing is saved until you confirm it.',
+              'Periksa draf ini. Belum tersimpan sampai Anda konfirmasi.',
+            ),
             draft: draft.parse({ ...values, id: draftId }),
             form,
           };

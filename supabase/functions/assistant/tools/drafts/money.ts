@@ -8,7 +8,9 @@ import { draftTool } from './form.ts';
 
 const AMOUNT = 'Rupiah, exactly as the user wrote it. Leave it out if they gave none.';
 
-const projectChoices = z.object({ projects: z.array(z.object({ id: z.string(), name: z.string() })) });
+const projectChoices = z.object({
+  projects: z.array(z.object({ id: z.string(), name: z.string() })),
+});
 
 export const draftExpense = draftTool({
   name: 'draft_expense',
@@ -30,7 +32,10 @@ export const draftExpense = draftTool({
       amount: form.typed('rupiah', 'amount', t('Amount', 'Jumlah'), rupiahField),
       category: form.choice('category', t('Category', 'Kategori'), categories)?.id,
       project: form.choice('project', t('Project', 'Proyek'), projects, { optional: true }),
-      date: form.day('date', t('Date', 'Tanggal'), { usual: today, rule: expenseForm(today).shape.date }),
+      date: form.day('date', t('Date', 'Tanggal'), {
+        usual: today,
+        rule: expenseForm(today).shape.date,
+      }),
       note: form.typed('text', 'note', t('Note', 'Catatan'), optionalText),
     };
   },
@@ -45,9 +50,19 @@ export const draftAdvance = draftTool({
   async fill(form, { person, amount = '', note = '' }, { t, me, may }) {
     if (person && person !== 'me' && matchNames(person, [me]).found.length === 0) {
       return {
-        text: t('I can only draft an advance for you yourself.', 'Lewat saya, kasbon hanya bisa diajukan untuk Anda sendiri.'),
-        choices: [{ label: t('It is for me', 'Untuk saya sendiri'), call: { tool: 'draft_advance', args: { amount, note } } }],
-        link: may('advanceApprove') ? { label: t('Record an advance', 'Catat kasbon'), path: '/advances/record' } : undefined,
+        text: t(
+          'I can only draft an advance for you yourself.',
+          'Lewat saya, kasbon hanya bisa diajukan untuk Anda sendiri.',
+        ),
+        choices: [
+          {
+            label: t('It is for me', 'Untuk saya sendiri'),
+            call: { tool: 'draft_advance', args: { amount, note } },
+          },
+        ],
+        link: may('advanceApprove')
+          ? { label: t('Record an advance', 'Catat kasbon'), path: '/advances/record' }
+          : undefined,
       };
     }
     return {
@@ -82,7 +97,10 @@ export const draftBill = draftTool({
       project: form.choice('project', t('Project', 'Proyek'), projects, { optional: true }),
     };
     if (bill.date && bill.dueDate && bill.dueDate < bill.date) {
-      form.reject('dueDate', t('It cannot be due before its date.', 'Jatuh tempo tidak boleh sebelum tanggal tagihan.'));
+      form.reject(
+        'dueDate',
+        t('It cannot be due before its date.', 'Jatuh tempo tidak boleh sebelum tanggal tagihan.'),
+      );
     }
     return { kind: 'bill', ...bill };
   },

@@ -11,22 +11,33 @@ import type { Asking } from '../tool.ts';
 import { draftTool } from './form.ts';
 
 const sameUnit = (a: string, b: string) =>
-  new Set([a, b].map((unit) => wordsOf(unit).join(' ')).map((unit) => unitOf(unit) ?? unit)).size === 1;
+  new Set([a, b].map((unit) => wordsOf(unit).join(' ')).map((unit) => unitOf(unit) ?? unit))
+    .size === 1;
 
 /** The products to choose from, and the one that was meant if only one can have been. */
 async function productsFor(typed: string, asking: Asking) {
   const [named, all] = await Promise.all([
     z.guid().safeParse(typed).success
-      ? asking.read('stock_product', { p_product: typed }, productShape).then((it) => ({ items: [it], isExact: true }))
+      ? asking
+          .read('stock_product', { p_product: typed }, productShape)
+          .then((it) => ({ items: [it], isExact: true }))
       : typed && findProducts(typed, asking),
     findProducts('', asking, { limit: 200 }),
   ]);
   const { items = [], isExact = false } = named || {};
   const meant = isExact && items.length === 1 ? items[0] : undefined;
   if (all.isCut && items.length === 0) {
-    asking.note(asking.t('If the product is not listed, send its name or SKU.', 'Jika produknya tidak ada di daftar, kirim nama atau SKU-nya.'));
+    asking.note(
+      asking.t(
+        'If the product is not listed, send its name or SKU.',
+        'Jika produknya tidak ada di daftar, kirim nama atau SKU-nya.',
+      ),
+    );
   }
-  return { meant, options: [...items, ...all.items.filter(({ id }) => !items.some((it) => it.id === id))] };
+  return {
+    meant,
+    options: [...items, ...all.items.filter(({ id }) => !items.some((it) => it.id === id))],
+  };
 }
 
 export const draftUsage = draftTool({
@@ -53,12 +64,25 @@ export const draftUsage = draftTool({
     const [, number = '', unit] = /^([\d.,]*)\s*(.*)$/s.exec(args.qty ?? '') ?? [];
     const isOtherUnit = !!unit && !!product && !sameUnit(unit, product.unit);
     const label = t('Quantity', 'Jumlah');
-    const qty = form.typed('quantity', 'qty', label, quantityField, isOtherUnit || /^[/-]/.test(unit ?? '') ? '' : number);
-    if (product && !qty) note(t(`${product.name} is counted in ${product.unit}.`, `${product.name} dihitung per ${product.unit}.`));
+    const qty = form.typed(
+      'quantity',
+      'qty',
+      label,
+      quantityField,
+      isOtherUnit || /^[/-]/.test(unit ?? '') ? '' : number,
+    );
+    if (product && !qty)
+      note(
+        t(
+          `${product.name} is counted in ${product.unit}.`,
+          `${product.name} dihitung per ${product.unit}.`,
+        ),
+      );
 
     const project = form.choice('project', t('Project', 'Proyek'), projects);
     const stocked = warehouses.filter((it) => product && Number(heldIn(it, product)) > 0);
-    const usual = stocked.length === 1 ? stocked[0] : stocked.find(({ id }) => id === project?.lastWarehouseId);
+    const usual =
+      stocked.length === 1 ? stocked[0] : stocked.find(({ id }) => id === project?.lastWarehouseId);
     const warehouse = form.choice('warehouse', t('Warehouse', 'Gudang'), warehouses, { usual });
 
     if (product && warehouse && Number(qty) > Number(heldIn(warehouse, product))) {
@@ -66,7 +90,12 @@ export const draftUsage = draftTool({
       note(t(`${warehouse.name} holds only ${held}.`, `Di ${warehouse.name} hanya ada ${held}.`));
     }
     if (args.date && periodOf(wordsOf(args.date), { today, looks: 'back' })?.from !== today) {
-      note(t(`Usage is dated when you confirm it, not “${args.date}”.`, `Pemakaian dicatat pada saat dikonfirmasi, bukan “${args.date}”.`));
+      note(
+        t(
+          `Usage is dated when you confirm it, not “${args.date}”.`,
+          `Pemakaian dicatat pada saat dikonfirmasi, bukan “${args.date}”.`,
+        ),
+      );
     }
     return { kind: 'usage', product, qty, project, warehouse };
   },
@@ -93,14 +122,26 @@ export const draftProduct = draftTool({
       sku: form.typed('text', 'sku', 'SKU', rules.sku),
       unit: form.typed('text', 'unit', t('Unit', 'Satuan'), rules.unit),
       // The ordinary form takes an empty cost for 0, which here would be a guess.
-      unitCost: form.typed('rupiah', 'unitCost', t('Unit cost', 'Harga satuan'), z.string().min(1).pipe(rules.unitCost)),
+      unitCost: form.typed(
+        'rupiah',
+        'unitCost',
+        t('Unit cost', 'Harga satuan'),
+        z.string().min(1).pipe(rules.unitCost),
+      ),
       minQty: form.typed('quantity', 'minQty', t('Minimum quantity', 'Stok minimum'), rules.minQty),
       barcode: form.typed('text', 'barcode', 'Barcode', rules.barcode),
     };
     for (const code of ['sku', 'barcode'] as const) {
       const p_code = product[code];
-      const holder = p_code && (await read('product_by_code', { p_code }, z.object({ product: productShape.nullable() }))).product;
-      if (holder) form.reject(code, t(`${holder.name} already has “${p_code}”.`, `“${p_code}” sudah dipakai ${holder.name}.`));
+      const holder =
+        p_code &&
+        (await read('product_by_code', { p_code }, z.object({ product: productShape.nullable() })))
+          .product;
+      if (holder)
+        form.reject(
+          code,
+          t(`${holder.name} already has “${p_code}”.`, `“${p_code}” sudah dipakai ${holder.name}.`),
+        );
     }
     return { kind: 'products', products: [product] };
   },

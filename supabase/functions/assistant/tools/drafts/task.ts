@@ -23,8 +23,14 @@ export const draftTask = draftTool({
       kind: 'task',
       title: form.typed('text', 'title', t('Task', 'Tugas'), name),
       project: form.choice('project', t('Project', 'Proyek'), current(project)),
-      assignee: form.choice('assignee', t('Assignee', 'Pelaksana'), current(person), { optional: true }),
-      dueDate: form.day('dueDate', t('Due date', 'Tenggat'), { isDeadline: true, rule: day.or(z.literal('')) }) || null,
+      assignee: form.choice('assignee', t('Assignee', 'Pelaksana'), current(person), {
+        optional: true,
+      }),
+      dueDate:
+        form.day('dueDate', t('Due date', 'Tenggat'), {
+          isDeadline: true,
+          rule: day.or(z.literal('')),
+        }) || null,
     };
   },
 });
