@@ -4,11 +4,19 @@
 -- The names that a question may use. It runs with the caller's rights.
 create function public.assistant_names(p_company uuid) returns json
 language plpgsql stable set search_path = '' as $$
+declare
+  me public.members := private.me(p_company, '{assistant}');
 begin
-  perform private.me(p_company, '{assistant}');
   return json_build_object(
     'person', array(select json_build_array(id, name, not active) from public.members where company_id = p_company and deleted_at is null),
-    'project', array(select json_build_array(id, name, status = 'done') from public.projects where company_id = p_company),
+    'project', array(
+      select json_build_array(id, name, status = 'done') from public.projects
+      where company_id = p_company and (
+        me.role <> 'worker'
+        or id in (select private.my_projects())
+        or id in (select project_id from public.project_members where member_id = me.id)
+      )
+    ),
     'warehouse', array(select json_build_array(id, name, false) from public.warehouses where company_id = p_company and not archived),
     'productWords', array(
       select word from (

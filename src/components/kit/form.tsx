@@ -75,7 +75,7 @@ export interface FieldProps<Input extends FieldValues> {
   hint?: string;
 }
 
-export function useField<Input extends FieldValues, Name extends Path<Input>>({
+export function useField<Input extends FieldValues, Name extends FieldPath<Input>>({
   form,
   name,
 }: {

@@ -14,16 +14,16 @@ import { callerOf, type Client, identity } from './caller.ts';
 import type { Servers } from './servers/http.ts';
 import { runCalls } from './tools/run.ts';
 
-/** The app gives up after 30 seconds. */
-const PATIENCE = 24 * SECOND;
-const LONGEST_TEXT = 8000;
+/** Shorter than the app's request timeout of 30 seconds. */
+const SERVER_TIMEOUT_MS = 24 * SECOND;
+const MAX_TEXT_LENGTH = 8000;
 
 const opened = identity.extend({ exchange, previous: toolCall.optional().catch(undefined) });
 
 /** Postgres refuses NUL and half of a surrogate pair, which a file or a model may hold. */
 const storable = (value: unknown) =>
   JSON.parse(JSON.stringify(value), (_, each) =>
-    typeof each === 'string' ? each.slice(0, LONGEST_TEXT).replace(/\0|\p{Cs}/gu, '') : each,
+    typeof each === 'string' ? each.slice(0, MAX_TEXT_LENGTH).replace(/\0|\p{Cs}/gu, '') : each,
   );
 
 function answer(
@@ -43,10 +43,10 @@ export async function converse(
   client: Client,
   request: AssistantRequest,
   servers: Servers,
-  patience = PATIENCE,
+  timeoutMs = SERVER_TIMEOUT_MS,
 ) {
   const { companyId, id, text, language, call } = request;
-  const signal = AbortSignal.timeout(patience);
+  const signal = AbortSignal.timeout(timeoutMs);
   const stored = opened.parse(
     await resultOf(
       client.rpc('add_assistant_message', { p_company: companyId, p_id: id, p_text: text }),

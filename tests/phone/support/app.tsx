@@ -67,7 +67,7 @@ jest.requireActual('../../../index');
 const App = register.mock.calls.at(-1)[1]();
 const { supabase } = jest.requireActual('@/services/client');
 
-configure({ asyncUtilTimeout: Number(process.env.PATIENCE_MS ?? 20_000) });
+configure({ asyncUtilTimeout: Number(process.env.TEST_TIMEOUT_MS ?? 20_000) });
 
 // The app's timers and replies arrive on their own time, which React reports as a missing act().
 const errors = [];
@@ -126,4 +126,7 @@ export async function signIn(member) {
   await screen.findByRole('tab', { name: 'Home' });
 }
 
-afterEach(() => void (mounted = undefined));
+afterEach(() => {
+  mounted = undefined;
+  globalThis.fetch = NETWORKS.online;
+});

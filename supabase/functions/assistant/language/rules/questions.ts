@@ -78,6 +78,11 @@ export const questionFor = firstOf<ToolName>([
       .and('seesFinance')
       .unless(...TASK),
     when('paying').and('due', 'overdue', 'pending', 'unpaid'),
+    // In a question about a payment, unrecognized words are a client's or supplier's name.
+    when('paying', 'paid')
+      .and('hasOwnWords')
+      .and('seesFinance')
+      .unless(...CLAIM, ...GOODS, 'spend'),
   ],
   ['tasks', when('task', 'unassigned'), when('job').unless('progress', 'cost', 'budget')],
   ['projects', when('progress', 'budget').unless('attendance', 'present')],
