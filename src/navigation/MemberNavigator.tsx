@@ -3,6 +3,7 @@ import {
   getFocusedRouteNameFromRoute,
   type LinkingOptions,
   NavigationContainer,
+  type NavigationState,
   type NavigatorScreenParams,
   type ParamListBase,
 } from '@react-navigation/native';
@@ -37,6 +38,13 @@ const linking: LinkingOptions<{ [MODULES_ROUTE]: NavigatorScreenParams<ParamList
   },
 };
 
+/** The module whose path is a prefix of the top screen's path, or else the module under the stack. */
+function getCurrentModule({ routes }: NavigationState) {
+  const topPath = PAGES.find(({ name }) => name === routes.at(-1)?.name)?.path;
+  const parent = MODULES.find(({ path }) => topPath?.startsWith(`${path}/`));
+  return parent?.name ?? getFocusedRouteNameFromRoute(routes[0]!) ?? 'home';
+}
+
 function Modules() {
   const t = useT();
   const isDesk = useIsDesk();
@@ -62,7 +70,7 @@ export function MemberNavigator() {
   useCatalogueUpkeep();
   const modules = ROUTES.flatMap(({ name, title, needs, module }) =>
     module && (!needs || meetsAny(member, needs))
-      ? [{ name, title, icon: module.icon, isTab: module.tabFor?.includes(member.role) ?? false }]
+      ? [{ ...module, name, title, isTab: module.tabFor?.includes(member.role) ?? false }]
       : [],
   );
 
@@ -73,9 +81,7 @@ export function MemberNavigator() {
           screenOptions={{ headerShown: false }}
           layout={({ children, state }) => (
             <Fill style={{ flexDirection: 'row' }}>
-              {isDesk && (
-                <Rail current={getFocusedRouteNameFromRoute(state.routes[0]!) ?? 'home'} />
-              )}
+              {isDesk && <Rail current={getCurrentModule(state)} />}
               <Fill role="main">{children}</Fill>
             </Fill>
           )}

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { Fragment, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Fill, Icon, Inline, Logo, Text, Touch } from '@/components/kit';
@@ -6,14 +6,35 @@ import { useMember } from '@/context/MemberProvider';
 import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { theme } from '@/theme';
-import { ModulesContext } from './modules';
+import { groupModules, type Module, ModulesContext } from './modules';
+
+function RailItem({ module, isSelected }: { module: Module; isSelected: boolean }) {
+  const t = useT();
+  const open = useOpen();
+  const color = isSelected ? 'onPrimary' : 'body';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => open(module.name)}
+      style={[styles.item, isSelected && styles.selected]}
+    >
+      <Icon
+        name={isSelected ? module.icon : `${module.icon}-outline`}
+        color={theme.colors[color]}
+      />
+      <Text kind="label" color={color} numberOfLines={1}>
+        {t(module.title)}
+      </Text>
+    </Touch>
+  );
+}
 
 export function Rail({ current }: { current: string }) {
   const t = useT();
-  const open = useOpen();
   const member = useMember();
   const { top, bottom } = useSafeAreaInsets();
-  const modules = use(ModulesContext).filter(({ name }) => name !== 'more');
+  const sections = groupModules(use(ModulesContext));
 
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: top, paddingBottom: bottom }]}>
@@ -22,24 +43,18 @@ export function Rail({ current }: { current: string }) {
       </View>
       <ScrollView>
         <View role="tablist" style={styles.items}>
-          {modules.map(({ name, title, icon }) => {
-            const isOpen = name === current;
-            const color = isOpen ? 'onPrimary' : 'body';
-            return (
-              <Touch
-                key={name}
-                role="tab"
-                aria-selected={isOpen}
-                onPress={() => open(name)}
-                style={[styles.item, isOpen && styles.open]}
-              >
-                <Icon name={isOpen ? icon : `${icon}-outline`} color={theme.colors[color]} />
-                <Text kind="label" color={color} numberOfLines={1}>
-                  {t(title)}
+          {sections.map(({ group, modules }) => (
+            <Fragment key={group}>
+              {group !== 'main' && (
+                <Text aria-hidden kind="tag" color="hint" style={styles.heading}>
+                  {t(`app.groups.${group}`)}
                 </Text>
-              </Touch>
-            );
-          })}
+              )}
+              {modules.map((module) => (
+                <RailItem key={module.name} module={module} isSelected={module.name === current} />
+              ))}
+            </Fragment>
+          ))}
         </View>
       </ScrollView>
       <Inline style={styles.member}>
@@ -64,8 +79,8 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderRightColor: theme.colors.border,
   },
-  logo: { paddingHorizontal: theme.space(3.5), paddingVertical: theme.space(3.5) },
-  items: { paddingHorizontal: theme.space(1.5) },
+  logo: { paddingHorizontal: theme.space(3.5), paddingVertical: theme.space(2.5) },
+  items: { paddingHorizontal: theme.space(1.5), paddingBottom: theme.space(1) },
   item: {
     minHeight: theme.target,
     flexDirection: 'row',
@@ -74,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space(2),
     borderRadius: theme.radius.pill,
   },
-  open: { backgroundColor: theme.colors.primary },
+  heading: { paddingHorizontal: theme.space(2), paddingTop: theme.space(1.5) },
+  selected: { backgroundColor: theme.colors.primary },
   member: { padding: theme.space(2), borderTopWidth: 1, borderTopColor: theme.colors.divider },
 });

@@ -1,6 +1,7 @@
 export const app = {
   home: 'Home',
   more: 'More',
+  groups: { team: 'People', materials: 'Materials', money: 'Money', personal: 'Personal' },
   greeting: 'Hello, {{name}}',
   nextSteps: 'Next steps',
   crashed: 'This screen stopped working',

@@ -1,6 +1,7 @@
 export const app = {
   home: 'Beranda',
   more: 'Lainnya',
+  groups: { team: 'Personalia', materials: 'Material', money: 'Keuangan', personal: 'Pribadi' },
   greeting: 'Halo, {{name}}',
   nextSteps: 'Langkah berikutnya',
   crashed: 'Layar ini bermasalah',

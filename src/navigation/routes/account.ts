@@ -10,7 +10,7 @@ export const accountRoutes = {
     path: 'settings',
     title: 'account.settings',
     screen: SettingsScreen,
-    module: { icon: 'settings' },
+    module: { icon: 'settings', group: 'personal' },
   },
   profile: { path: 'settings/profile', title: 'account.profile', screen: ProfileScreen },
   password: { path: 'settings/password', title: 'account.password', screen: PasswordScreen },

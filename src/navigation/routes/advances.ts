@@ -12,7 +12,7 @@ export const advancesRoutes = {
     title: 'advances.title',
     screen: AdvancesScreen,
     needs: ADVANCE_OVERSEERS,
-    module: { icon: 'book' },
+    module: { icon: 'book', group: 'money' },
   },
   requestAdvance: {
     path: 'advances/new',

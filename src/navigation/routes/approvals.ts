@@ -12,13 +12,13 @@ export const approvalsRoutes = {
     title: 'approvals.title',
     screen: ApprovalsScreen,
     needs: APPROVAL_PERMISSIONS,
-    module: { icon: 'checkmark-done-circle' },
+    module: { icon: 'checkmark-done-circle', group: 'main' },
   },
   leaveList: {
     path: 'leave',
     title: 'leave.title',
     screen: LeaveListScreen,
-    module: { icon: 'sunny' },
+    module: { icon: 'sunny', group: 'team' },
   },
   requestLeave: { path: 'leave/new', title: 'leave.request', screen: RequestLeaveScreen },
   recordLeave: {

@@ -7,6 +7,6 @@ export const assistantRoutes = {
     title: 'assistant.title',
     screen: AssistantScreen,
     needs: ['assistant'],
-    module: { icon: 'chatbubble-ellipses', tabFor: ['worker'] },
+    module: { icon: 'chatbubble-ellipses', group: 'main', tabFor: ['worker'] },
   },
 } satisfies RouteTable;

@@ -13,7 +13,7 @@ export const attendanceRoutes = {
     title: 'attendance.tab',
     screen: TeamScreen,
     needs,
-    module: { icon: 'people', tabFor: ['admin', 'manager'] },
+    module: { icon: 'people', group: 'team', tabFor: ['admin', 'manager'] },
   },
   recap: { path: 'team/recap', title: 'attendance.recap.title', screen: RecapScreen, needs },
   shiftReviews: {
@@ -33,6 +33,6 @@ export const attendanceRoutes = {
     title: 'attendance.crew.title',
     screen: CrewClockScreen,
     needs: ['crewClock'],
-    module: { icon: 'people-circle' },
+    module: { icon: 'people-circle', group: 'team' },
   },
 } satisfies RouteTable;

@@ -11,7 +11,7 @@ export const cashRoutes = {
     title: 'cash.title',
     screen: CashFlowScreen,
     needs,
-    module: { icon: 'bar-chart' },
+    module: { icon: 'bar-chart', group: 'money' },
   },
   cashEntries: {
     path: 'cash/entries',

@@ -10,7 +10,7 @@ export const expensesRoutes = {
     title: 'expenses.title',
     screen: ExpensesScreen,
     needs: ['expenses', ...EXPENSE_OVERSEERS],
-    module: { icon: 'receipt' },
+    module: { icon: 'receipt', group: 'money' },
   },
   newExpense: {
     path: 'expenses/new',

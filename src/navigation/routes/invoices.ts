@@ -15,7 +15,7 @@ export const invoicesRoutes = {
     title: 'invoices.invoice.title',
     screen: InvoicesScreen,
     needs,
-    module: { icon: 'document-text' },
+    module: { icon: 'document-text', group: 'money' },
   },
   newInvoice: {
     path: 'invoices/new',
@@ -40,7 +40,7 @@ export const invoicesRoutes = {
     title: 'invoices.bill.title',
     screen: BillsScreen,
     needs,
-    module: { icon: 'file-tray-full' },
+    module: { icon: 'file-tray-full', group: 'money' },
   },
   newBill: { path: 'bills/new', title: 'invoices.bill.add', screen: NewBillScreen, needs },
   bill: { path: 'bills/:invoiceId', title: 'invoices.bill.one', screen: BillScreen, needs },

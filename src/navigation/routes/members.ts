@@ -14,7 +14,7 @@ export const membersRoutes = {
     title: 'members.title',
     screen: MembersScreen,
     needs: ['admin'],
-    module: { icon: 'id-card' },
+    module: { icon: 'id-card', group: 'team' },
   },
   invite: {
     path: 'members/invite',

@@ -9,7 +9,7 @@ export const payRoutes = {
     path: 'pay',
     title: 'pay.title',
     screen: MyPayScreen,
-    module: { icon: 'wallet', tabFor: ['worker'] },
+    module: { icon: 'wallet', group: 'personal', tabFor: ['worker'] },
   },
   payDays: { path: 'pay/days', title: 'pay.earned', screen: PayDaysScreen },
   // Stacked here, so that Back returns to My pay and not to More.

@@ -13,7 +13,7 @@ export const payrollRoutes = {
     title: 'payroll.title',
     screen: PayrollScreen,
     needs,
-    module: { icon: 'calculator' },
+    module: { icon: 'calculator', group: 'money' },
   },
   payrollPeriod: { path: 'payroll/:periodId', title: 'payroll.title', screen: PeriodScreen, needs },
   payAdjustment: {

@@ -18,7 +18,7 @@ export const projectsRoutes = {
     title: 'projects.title',
     screen: ProjectsScreen,
     needs: WORKS,
-    module: { icon: 'briefcase', tabFor: ROLES },
+    module: { icon: 'briefcase', group: 'main', tabFor: ROLES },
   },
   newProject: {
     path: 'projects/new',

@@ -14,7 +14,7 @@ export const purchasesRoutes = {
     title: 'purchases.title',
     screen: PurchasesScreen,
     needs: ['purchases', 'finance'],
-    module: { icon: 'cart' },
+    module: { icon: 'cart', group: 'materials' },
   },
   newPurchase: {
     path: 'purchases/new',

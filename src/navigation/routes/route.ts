@@ -7,6 +7,10 @@ type FilledIcon<Name = IconName> = Name extends `${infer Filled extends IconName
   ? Filled
   : never;
 
+export const MODULE_GROUPS = ['main', 'team', 'materials', 'money', 'personal'] as const;
+
+export type ModuleGroup = (typeof MODULE_GROUPS)[number];
+
 export interface Route {
   path: string;
   title: WordKey;
@@ -14,8 +18,8 @@ export interface Route {
   screen: ComponentType<never>;
   /** Any one of these opens it. */
   needs?: readonly Requirement[];
-  /** Puts it in the side rail. On a phone it is a tab for those roles, and under More for others. */
-  module?: { icon: FilledIcon; tabFor?: readonly Role[] };
+  /** The side rail and More list it under `group`. On a phone it is a tab for the `tabFor` roles. */
+  module?: { icon: FilledIcon; group?: ModuleGroup; tabFor?: readonly Role[] };
 }
 
 export type RouteTable = Record<string, Route>;

@@ -11,7 +11,7 @@ export const scheduleRoutes = {
     title: 'schedule.title',
     screen: ScheduleScreen,
     needs,
-    module: { icon: 'calendar' },
+    module: { icon: 'calendar', group: 'team' },
   },
   assign: { path: 'schedule/assign', title: 'schedule.assign', screen: AssignScreen, needs },
   clearDays: {

@@ -9,7 +9,7 @@ export const shiftsRoutes = {
     path: 'history',
     title: 'shifts.history.title',
     screen: HistoryScreen,
-    module: { icon: 'time' },
+    module: { icon: 'time', group: 'personal' },
   },
   shift: { path: 'shifts/:shiftId', title: 'shifts.title', screen: ShiftScreen },
   editShift: {

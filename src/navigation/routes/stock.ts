@@ -12,7 +12,7 @@ export const stockRoutes = {
     title: 'stock.title',
     screen: StockScreen,
     needs: STOCK_PERMISSIONS,
-    module: { icon: 'cube' },
+    module: { icon: 'cube', group: 'materials' },
   },
   newProduct: {
     path: 'stock/new',
