@@ -9,6 +9,7 @@ import type { Membership } from '@domain/account';
 import { meetsAny, type Requirement } from '@domain/permissions';
 import { DAY } from '@domain/time';
 import { version } from '../../package.json';
+import { invalidateReads } from './invalidate';
 import { usePhone } from './phone';
 
 const CACHE_LIFE = 14 * DAY;
@@ -44,7 +45,7 @@ export function MemberProvider({ member, children }: { member: Membership; child
   useEffect(() => {
     const stop = syncStatus.subscribe((now, before) => {
       const isBackOnline = before.failures > 0 && now.failures === 0;
-      if (isBackOnline || now.actionsSent !== before.actionsSent) void client.invalidateQueries();
+      if (isBackOnline || now.actionsSent !== before.actionsSent) void invalidateReads(client);
     });
     return () => {
       stop();

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import { useMay } from '@/context/MemberProvider';
 import { decide, fetchApprovals } from '@/services/approvals';
 import { APPROVAL_PERMISSIONS, type ApprovalKind, type Verdict } from '@domain/approvals/decision';
@@ -26,7 +27,7 @@ export function useDecide(kind: ApprovalKind, id: string, amount?: number | null
   return useWrite((verdict: Verdict, { companyId }) =>
     decide({ companyId, kind, id, amount, ...verdict }).catch((error: unknown) => {
       // Somebody else was first, so what the screen shows is out of date.
-      if (error instanceof Refusal) void client.invalidateQueries();
+      if (error instanceof Refusal) void invalidateReads(client);
       throw error;
     }),
   );

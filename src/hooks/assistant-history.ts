@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import { useMember } from '@/context/MemberProvider';
 import { fetchHistory, type HistoryPage, settleDraft } from '@/services/assistant';
 import type { DraftOutcome } from '@domain/assistant/draft';
@@ -32,7 +33,7 @@ function useAmendHistory() {
         items: change(page.items, index),
       })),
     }));
-    if (isBehind) void client.invalidateQueries(HISTORY);
+    if (isBehind) void invalidateReads(client, HISTORY);
   };
 }
 

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import { useMemo } from 'react';
 import { useMember } from '@/context/MemberProvider';
 import { catchUp } from '@/context/upkeep';
@@ -48,7 +49,7 @@ export function useCrewActions() {
       updatedAt: client.getQueryState(CREW)?.dataUpdatedAt,
     });
     buzz();
-    void catchUp().then(() => client.invalidateQueries({ queryKey: CREW }));
+    void catchUp().then(() => invalidateReads(client, { queryKey: CREW }));
   }
   return {
     clockIn: (people: CrewPerson[], fix: Fix, projectId: string | null) =>

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import { useRef } from 'react';
 import { useMember } from '@/context/MemberProvider';
 import { newId } from '@/device/ids';
@@ -23,7 +24,7 @@ export function useRead<T>(
 
 export function useRefreshAll() {
   const client = useQueryClient();
-  return () => Promise.all([syncWithin(10 * SECOND), client.invalidateQueries()]);
+  return () => Promise.all([syncWithin(10 * SECOND), invalidateReads(client)]);
 }
 
 /** An online write. Its `id` stays the same until it succeeds, so that a retry never counts twice. */
@@ -37,7 +38,7 @@ export function useWrite<Input, Result>(
   return async (input: Input) => {
     const result = await write(input, { id: (id.current ??= newId()), companyId: company.id });
     id.current = undefined;
-    void client.invalidateQueries();
+    void invalidateReads(client);
     return result;
   };
 }

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import {
   fetchFinanceDefaults,
   fetchInvoice,
@@ -15,12 +16,7 @@ import { useAttach } from './attachments';
 import { useRead, useWrite } from './data';
 import { usePagedList } from './pages';
 
-export type {
-  Invoice,
-  InvoiceSummary,
-  Outstanding,
-  Payment,
-} from '@/services/invoices';
+export type { Invoice, InvoiceSummary, Outstanding, Payment } from '@/services/invoices';
 
 export const useInvoices = (kind: InvoiceKind, search: string, status?: InvoiceStatus) =>
   usePagedList(['invoices', kind, status], search, (page) => fetchInvoices(page, kind, status));
@@ -49,7 +45,7 @@ export function useRecordPayment({ id: invoiceId, paid: paidBefore }: Invoice) {
   return useWrite((form: PaymentForm, request) =>
     recordPayment({ ...form, ...request, invoiceId, paidBefore }).catch(async (error: unknown) => {
       // So that the refusal stands beside what is really left to pay.
-      if (error instanceof Refusal) await client.invalidateQueries();
+      if (error instanceof Refusal) await invalidateReads(client);
       throw error;
     }),
   );

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { invalidateReads } from '@/context/invalidate';
 import { useMember } from '@/context/MemberProvider';
 import { catchUp } from '@/context/upkeep';
 import { hasBackgroundLocation } from '@/device/background-location';
@@ -62,7 +63,7 @@ export function useTrackingActions() {
 
   const thenCatchUp = (change: () => Promise<unknown>) => async () => {
     await change();
-    await client.invalidateQueries({ queryKey: ['phone'] });
+    await invalidateReads(client, { queryKey: ['phone'] });
     void catchUp();
   };
 

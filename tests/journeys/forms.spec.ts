@@ -1,3 +1,4 @@
+import { assignAt } from '../support/attendance';
 import { button, DESK, expect, field, tab, test, text } from '../support/browser';
 
 const question = (page) => text(page, 'Leave without saving?');
@@ -57,4 +58,28 @@ test('it asks after a failed save, but not when untouched or saved', async ({ co
   await expect(button(page, /^Budi S\./)).toBeVisible();
   await expect(page).toHaveURL(/settings$/);
   await expect(question(page)).toBeHidden();
+});
+
+test('a save made while the list is still loading shows in the list', async ({ company, open }) => {
+  await assignAt(company, company.worker, Date.now());
+  const manager = await open(company.manager);
+  await manager.goto('/schedule');
+  await expect(button(manager, /^Budi Santoso 1 day/)).toBeVisible();
+  let sendStaleResponse;
+  async function holdResponse(route) {
+    const response = await route.fetch();
+    sendStaleResponse = () => route.fulfill({ response });
+  }
+  await manager.route('**/rpc/schedule_week', (route) =>
+    sendStaleResponse ? route.continue() : holdResponse(route),
+  );
+  await button(manager, 'Next').click();
+  await expect.poll(() => sendStaleResponse).toBeDefined();
+
+  await button(manager, 'Copy last week').click();
+  await button(manager, 'Yes, copy').click();
+  await expect(button(manager, 'Yes, copy')).toBeHidden();
+  await sendStaleResponse();
+
+  await expect(button(manager, /^Budi Santoso 1 day/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Chip,
@@ -58,15 +59,21 @@ function MovementForm({ title, types, catalogue, ...start }: Props & { catalogue
   // A delivery must not start out in the shed that a project last drew from.
   const projectId = firstType === 'usage' ? (start.projectId ?? likelyProject?.id) : undefined;
 
-  const form = useForm(
-    movementForm,
-    { ...startingValues(catalogue, { ...start, projectId }), type: firstType },
-    async (movement) => {
-      toast(t(`stock.move.${await save(movement)}`));
-      goBack();
-    },
-  );
+  const defaults = startingValues(catalogue, { ...start, projectId });
+
+  const form = useForm(movementForm, { ...defaults, type: firstType }, async (movement) => {
+    toast(t(`stock.move.${await save(movement)}`));
+    goBack();
+  });
   const type = useWatch({ control: form.control, name: 'type' });
+
+  // The form opens on the cached catalogue, and the refreshed one may bring defaults that it lacked.
+  const { getValues, resetField } = form.fields;
+  useEffect(() => {
+    if (!getValues('projectId')) resetField('projectId', { defaultValue: defaults.projectId });
+    if (!getValues('warehouseId'))
+      resetField('warehouseId', { defaultValue: defaults.warehouseId });
+  }, [defaults.projectId, defaults.warehouseId, getValues, resetField]);
 
   return (
     <FormScreen title={title} form={form}>

@@ -64,16 +64,15 @@ function ProductForm({ product, barcode = '' }: { product?: Product; barcode?: s
       unitCost: grouped(product?.unitCost ?? ''),
       minQty: grouped(product?.minQty ?? ''),
     },
-    (values) => save(values).then(leave),
+    async (values) => {
+      const productId = await save(values);
+      toast(t('common.saved'));
+      goBack();
+      if (!product) open('product', { productId });
+    },
     { sku_taken: 'sku', barcode_taken: 'barcode' },
   );
   const unit = useWatch({ control: form.control, name: 'unit' });
-
-  function leave(productId: string) {
-    toast(t('common.saved'));
-    goBack();
-    if (!product) open('product', { productId });
-  }
 
   function takeBarcode(code: string) {
     stopScanning();
