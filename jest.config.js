@@ -34,5 +34,6 @@ module.exports = {
     onPhone('android'),
     // The outbox has no code that differs by platform, and this test is the longest.
     onPhone('ios', ['outbox-schedules']),
+    { ...onPhone('android'), displayName: 'load', testMatch: ['<rootDir>/tests/load/*.test.ts'] },
   ],
 };

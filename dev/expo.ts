@@ -23,10 +23,8 @@ export function expoWith(settings: Record<string, string>, args: string[]) {
   return run('expo', args, { ...settings, TMPDIR: cache, EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1' });
 }
 
-export const exportApp = (settings: Record<string, string>, folder: string, platforms: string[]) =>
-  expoWith(settings, [
-    'export',
-    '--output-dir',
-    folder,
-    ...platforms.flatMap((name) => ['--platform', name]),
-  ]);
+export const exportApp = (
+  settings: Record<string, string>,
+  outputDirectory: string,
+  exportArgs: string[],
+) => expoWith(settings, ['export', '--output-dir', outputDirectory, ...exportArgs]);

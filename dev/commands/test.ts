@@ -1,6 +1,7 @@
 // `npm test` runs every step. `npm test -- STEP [FILTER…]` runs one.
 import { readdirSync, readFileSync } from 'node:fs';
-import { exportApp } from '../expo';
+import { loadDemo } from '../demo/load';
+import { checkReleaseBundles } from '../release-bundles';
 import { command, run } from '../shell';
 import { appSettings, type LocalSupabase, scratchInstance } from '../supabase/cli';
 import { databaseTypes, TYPES_FILE } from '../supabase/types';
@@ -54,9 +55,10 @@ const STEPS: Record<string, () => Promise<void>> = {
   },
 
   phone: () =>
-    withEmptySupabase((local) =>
-      run('jest', [...filters, '--selectProjects', 'android', 'ios'], testSettings(local)),
-    ),
+    withEmptySupabase(async (local) => {
+      await loadDemo(local);
+      await run('jest', [...filters, '--selectProjects', 'android', 'ios'], testSettings(local));
+    }),
 
   browser: () =>
     withEmptySupabase((local) =>
@@ -68,7 +70,10 @@ const STEPS: Record<string, () => Promise<void>> = {
       ),
     ),
 
-  bundles: () => exportApp({}, '.local/bundles', ['android', 'ios']),
+  load: () =>
+    withEmptySupabase((local) => run('jest', ['--selectProjects', 'load'], testSettings(local))),
+
+  bundles: checkReleaseBundles,
 };
 
 command(async () => {

@@ -1,8 +1,12 @@
 // The one place that knows how `supabase` commands differ. Supabase's own CLI reads its ports from
 // config.toml and catches mail in Mailpit; the Docker-free emulator takes --port and logs its mail.
-import { spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { run } from '../shell';
+
+const execFileAsync = promisify(execFile);
 
 export interface LocalSupabase {
   url: string;
@@ -74,6 +78,12 @@ export function instanceOn(port: number) {
         process.off('exit', stop).off('SIGINT', quit).off('SIGTERM', quit);
         stop();
       }
+    },
+    /** Stops it for `downtimeMs`, then starts it again with its data. */
+    async restart(downtimeMs: number) {
+      await execFileAsync('supabase', ['stop', ...target]);
+      await sleep(downtimeMs);
+      await execFileAsync('supabase', ['start', ...target]);
     },
     testDatabase: () => run('supabase', ['test', 'db', ...target]),
   };

@@ -1,8 +1,8 @@
-import { mailedCode } from '../../dev/supabase/cli';
 import {
   button,
   clockInOn,
   DESK,
+  enterMailedCode,
   expect,
   expectAccessible,
   field,
@@ -12,12 +12,6 @@ import {
   text,
 } from '../support/browser';
 import { local, uniqueEmail } from '../support/company';
-
-async function enterCode(page, email) {
-  await expect(text(page, 'Check your e-mail')).toBeVisible();
-  await field(page, 'Code').fill(await mailedCode(local, email));
-  await button(page, 'Continue').click();
-}
 
 test('from nothing: create a company, invite a worker, who clocks in and appears on the map', async ({
   open,
@@ -34,7 +28,7 @@ test('from nothing: create a company, invite a worker, who clocks in and appears
   await button(owner, 'Create company').click();
   await field(owner, 'E-mail').fill(ownerEmail);
   await button(owner, 'Send code').click();
-  await enterCode(owner, ownerEmail);
+  await enterMailedCode(owner, ownerEmail);
   await field(owner, 'Company name').fill('CV Timur Jaya');
   await field(owner, 'Your name').fill('Hendra Wijaya');
   await field(owner, 'NPWP (optional)').fill('01.234.567.8-901.000');
@@ -59,7 +53,7 @@ test('from nothing: create a company, invite a worker, who clocks in and appears
   await field(worker, 'Code').fill('000000');
   await button(worker, 'Continue').click();
   await expect(text(worker, 'That code is wrong')).toBeVisible();
-  await enterCode(worker, workerEmail);
+  await enterMailedCode(worker, workerEmail);
   await clockInOn(worker);
   await expect(text(worker, /^In at \d\d:\d\d WIT$/)).toBeVisible();
   await expect(button(worker, '1 unsent')).toBeHidden();

@@ -2,7 +2,7 @@ import { button, field } from '../support/browser';
 import { addBill, addInvoice, pay } from '../support/cash';
 import { sql } from '../support/company';
 import { inDays } from '../support/leave';
-import { printed } from '../support/paper';
+import { printPdf } from '../support/exports';
 import { LONG_NAME, starting, tour } from './tour';
 
 const MOST = 999_999_999_999;
@@ -12,7 +12,7 @@ tour('cash', async ({ open, company, shot, words: { cash, invoices, common } }) 
   const chip = (name) => admin.getByRole('checkbox', { name, exact: true }).click();
   const reach = (page, name) => button(page, name).last().scrollIntoViewIfNeeded();
   const print = (page, name) =>
-    printed(page, invoices.sharePdf, `screenshots/${invoices.invoice.one}-${name}.pdf`);
+    printPdf(page, invoices.sharePdf, `screenshots/${invoices.invoice.one}-${name}.pdf`);
 
   await reach(admin, starting(invoices.bill.outstanding));
   await shot(admin, 'home');

@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../dev/supabase/access';
-import { newCompany } from './company';
+import { mailedCode } from '../../dev/supabase/cli';
+import { local, newCompany } from './company';
 import { near } from './places';
 
 export { expect };
@@ -15,6 +16,24 @@ export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
+
+export const getChip = (page, name) => page.getByRole('checkbox', { name });
+
+/** Finds a label directly followed by its rupiah amount, written as on screen: "1.250.000". */
+export const getAmount = (page, label, amount) =>
+  text(page, new RegExp(`^${label}Rp\\s${amount}(?![\\d.])`));
+
+export async function enterMailedCode(page, email) {
+  await expect(text(page, 'Check your e-mail')).toBeVisible();
+  await field(page, 'Code').fill(await mailedCode(local, email));
+  await button(page, 'Continue').click();
+}
+
+export async function approveRequest(page) {
+  await button(page, 'Approve').click();
+  await button(page, 'Yes, approve').click();
+  await expect(button(page, 'Yes, approve')).toBeHidden();
+}
 
 export const moveTo = (page, north, east = 0, accuracy = 12) => {
   const { lat, lng } = near(north, east);

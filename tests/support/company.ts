@@ -28,9 +28,13 @@ export async function addMember(companyId, name, role, login?) {
     DEFAULT_PERMISSIONS[role],
     email,
   );
+  return connectMember({ id, userId, companyId, name, email });
+}
 
+/** Adds API access to a member whose login has the test password. */
+export function connectMember(member) {
   let signedIn;
-  const client = () => (signedIn ??= signedInAs(local, email));
+  const client = () => (signedIn ??= signedInAs(local, member.email));
   /** Calls a SQL function through the API as this member. A refusal throws its code. */
   const call = async (fn, args = {}) => (await (await client()).rpc(fn, args).throwOnError()).data;
   /** The same for an Edge Function. */
@@ -39,7 +43,7 @@ export async function addMember(companyId, name, role, login?) {
     if (error) throw new Error((await error.context.json()).refusal ?? error.message);
     return data;
   }
-  return { id, userId, companyId, name, email, client, call, invoke };
+  return { ...member, client, call, invoke };
 }
 
 /** A company of its own for one test: an admin, a manager, and a worker on one project. */
