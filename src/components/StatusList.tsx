@@ -68,12 +68,13 @@ export function StatusList<Item extends { id: string }, Status extends string>({
   const [chosenId, choose] = useState<string>();
   const listedId = (items.find(({ id }) => id === chosenId) ?? items[0])?.id;
   if (listedId && listedId !== chosenId) choose(listedId);
-  const besideId = isDesk && !(isBare && query.data) && chosenId;
+  const besideId = isDesk && !(isBare && query.data) ? chosenId : undefined;
 
   return (
     <Panes beside={besideId && <PlacementContext value={{}}>{beside(besideId)}</PlacementContext>}>
       <ListScreen
         {...list}
+        selectedId={besideId}
         toolbar={
           (!(isBare && query.data) || toggle?.chosen) && (
             <>

@@ -5,47 +5,24 @@ import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { PhoneList } from '@/screens/account/PhoneList';
 import { ProfileCard } from '@/screens/account/ProfileCard';
-import { groupModules, type Module, ModulesContext } from './modules';
-
-/** A shorter list fits on one screen, and needs no headings. */
-const MIN_MODULES_TO_GROUP = 8;
-
-function ModuleList({ title, modules }: { title?: string; modules: Module[] }) {
-  const t = useT();
-  const open = useOpen();
-  return (
-    <List title={title}>
-      {modules.map((module) => (
-        <Row
-          key={module.name}
-          icon={`${module.icon}-outline`}
-          title={t(module.title)}
-          onPress={() => open(module.name)}
-        />
-      ))}
-    </List>
-  );
-}
+import { groupModules, ModulesContext } from './modules';
 
 export function MoreScreen() {
   const t = useT();
+  const open = useOpen();
   const { company } = useMember();
-  const modules = use(ModulesContext).filter((module) => !module.isTab);
+  const sections = groupModules(use(ModulesContext).filter((module) => !module.isTab));
 
   return (
     <Screen title={t('app.more')} subtitle={company.name}>
       <ProfileCard />
-      {modules.length < MIN_MODULES_TO_GROUP ? (
-        <ModuleList modules={modules} />
-      ) : (
-        groupModules(modules).map((section) => (
-          <ModuleList
-            key={section.group}
-            title={section.group === 'main' ? undefined : t(`app.groups.${section.group}`)}
-            modules={section.modules}
-          />
-        ))
-      )}
+      {sections.map(({ group, modules }) => (
+        <List key={group} title={group === 'main' ? undefined : t(`app.groups.${group}`)}>
+          {modules.map(({ name, title, icon }) => (
+            <Row key={name} icon={`${icon}-outline`} title={t(title)} onPress={() => open(name)} />
+          ))}
+        </List>
+      ))}
       <PhoneList />
     </Screen>
   );

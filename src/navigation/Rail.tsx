@@ -1,5 +1,5 @@
 import { Fragment, use } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Fill, Icon, Inline, Logo, Text, Touch } from '@/components/kit';
 import { useMember } from '@/context/MemberProvider';
@@ -7,8 +7,15 @@ import { useOpen } from '@/hooks/navigation';
 import { useT } from '@/locales';
 import { theme } from '@/theme';
 import { groupModules, type Module, ModulesContext } from './modules';
+import { useScrollIntoView } from './scroll-into-view';
 
-function RailItem({ module, isSelected }: { module: Module; isSelected: boolean }) {
+interface RailItemProps {
+  module: Module;
+  isSelected: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+function RailItem({ module, isSelected, onLayout }: RailItemProps) {
   const t = useT();
   const open = useOpen();
   const color = isSelected ? 'onPrimary' : 'body';
@@ -17,6 +24,7 @@ function RailItem({ module, isSelected }: { module: Module; isSelected: boolean 
       role="tab"
       aria-selected={isSelected}
       onPress={() => open(module.name)}
+      onLayout={onLayout}
       style={[styles.item, isSelected && styles.selected]}
     >
       <Icon
@@ -35,13 +43,14 @@ export function Rail({ current }: { current: string }) {
   const member = useMember();
   const { top, bottom } = useSafeAreaInsets();
   const sections = groupModules(use(ModulesContext));
+  const { scrollViewProps, trackItemLayout } = useScrollIntoView(current);
 
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: top, paddingBottom: bottom }]}>
       <View style={styles.logo}>
         <Logo />
       </View>
-      <ScrollView>
+      <ScrollView {...scrollViewProps}>
         <View role="tablist" style={styles.items}>
           {sections.map(({ group, modules }) => (
             <Fragment key={group}>
@@ -51,7 +60,12 @@ export function Rail({ current }: { current: string }) {
                 </Text>
               )}
               {modules.map((module) => (
-                <RailItem key={module.name} module={module} isSelected={module.name === current} />
+                <RailItem
+                  key={module.name}
+                  module={module}
+                  isSelected={module.name === current}
+                  onLayout={trackItemLayout(module.name)}
+                />
               ))}
             </Fragment>
           ))}
@@ -89,7 +103,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space(2),
     borderRadius: theme.radius.pill,
   },
-  heading: { paddingHorizontal: theme.space(2), paddingTop: theme.space(1.5) },
+  heading: {
+    paddingHorizontal: theme.space(2),
+    paddingTop: theme.space(1.5),
+    paddingBottom: theme.space(0.5),
+  },
   selected: { backgroundColor: theme.colors.primary },
   member: { padding: theme.space(2), borderTopWidth: 1, borderTopColor: theme.colors.divider },
 });

@@ -53,8 +53,8 @@ export const sendFile = async (member, fileName, bytes) =>
 
 export const getCells = (table) => table.rows.map((row) => row.cells);
 
-/** Rupiah amounts contain a no-break space, which assertions write as a plain space. */
-export const getText = (reply) => reply.text.replaceAll('\u00a0', ' ');
+/** Returns the reply's text, with line breaks and no-break spaces as plain spaces. */
+export const getText = (reply) => reply.text.replace(/\s/g, ' ');
 
 async function seedShift(company, member, dayOffset, hours) {
   const day = inDays(dayOffset);

@@ -20,9 +20,9 @@ begin
   end if;
 end $$;
 
--- The first payroll repays these.
+-- The first payrolls repay these.
 select
-  pg_temp.advance('siti', 400000, 37, 'approved', 'Seragam dan buku sekolah anak'),
-  pg_temp.advance('budi', 750000, 36, 'approved', 'Bayar kontrakan'),
-  pg_temp.advance('togar', 300000, 34, 'approved', 'Kirim ke kampung'),
-  pg_temp.advance('yanto', 200000, 33, 'approved', null);
+  pg_temp.advance('siti', 200000, 44, 'approved', 'Seragam dan buku sekolah anak'),
+  pg_temp.advance('budi', 750000, 44, 'approved', 'Bayar kontrakan'),
+  pg_temp.advance('togar', 200000, 43, 'approved', 'Kirim ke kampung'),
+  pg_temp.advance('yanto', 100000, 43, 'approved', null);

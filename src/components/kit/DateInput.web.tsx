@@ -22,7 +22,7 @@ export function DateInput({ mode, label, value, text, invalid, onChange }: DateI
         style={{
           height: theme.target,
           minWidth: 0,
-          marginRight: theme.space(1.5),
+          marginRight: theme.space(0.5),
           border: 0,
           outline: 0,
           background: 'none',

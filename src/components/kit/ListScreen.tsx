@@ -11,6 +11,8 @@ import { columnStyle, Screen, type ScreenProps } from './Screen';
 interface Props<Item> extends Omit<ScreenProps, 'children' | 'fill'> {
   items: Item[];
   row: (item: Item) => ReactElement;
+  /** The item whose detail pane is open. Its row is highlighted. */
+  selectedId?: string;
   /** Scrolls away above the rows. */
   header?: ReactNode;
   empty: EmptyProps;
@@ -21,6 +23,7 @@ interface Props<Item> extends Omit<ScreenProps, 'children' | 'fill'> {
 export function ListScreen<Item extends { id: string }>({
   items,
   row,
+  selectedId,
   header,
   empty,
   onEndReached,
@@ -48,6 +51,7 @@ export function ListScreen<Item extends { id: string }>({
         <View
           style={[
             styles.row,
+            item.id === selectedId && styles.selected,
             index === 0 && styles.first,
             index === items.length - 1 && styles.last,
           ]}
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
+  selected: { backgroundColor: theme.colors.field },
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: corner,

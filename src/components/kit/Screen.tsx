@@ -144,6 +144,11 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: theme.space(1) },
   toolbar: { paddingBottom: theme.space(1) },
   content: { flexGrow: 1, gap: theme.space(1.5), paddingBottom: theme.space(2) },
-  cornered: { width: '100%', maxWidth: theme.widths.form, alignSelf: 'flex-end' },
+  // As wide as the right one of two columns.
+  cornered: {
+    width: '100%',
+    maxWidth: theme.widths.columns / 2 - theme.space(3),
+    alignSelf: 'flex-end',
+  },
   footer: { paddingTop: theme.space(1), paddingBottom: theme.space(1.5) },
 });

@@ -10,7 +10,8 @@ export function Touch({ style, ...props }: Props) {
       {...props}
       style={({ pressed, hovered }) => [
         style,
-        hovered && { opacity: 0.85 },
+        // A lower opacity would take hint text below a contrast ratio of 4.5.
+        hovered && { opacity: 0.93 },
         pressed && { opacity: 0.6 },
         props.disabled && !props['aria-busy'] && { opacity: 0.35 },
       ]}

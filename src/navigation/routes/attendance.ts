@@ -13,7 +13,7 @@ export const attendanceRoutes = {
     title: 'attendance.tab',
     screen: TeamScreen,
     needs,
-    module: { icon: 'people', group: 'team', tabFor: ['admin', 'manager'] },
+    module: { icon: 'people', group: 'main', tabFor: ['admin', 'manager'] },
   },
   recap: { path: 'team/recap', title: 'attendance.recap.title', screen: RecapScreen, needs },
   shiftReviews: {

@@ -7,7 +7,7 @@ type FilledIcon<Name = IconName> = Name extends `${infer Filled extends IconName
   ? Filled
   : never;
 
-export const MODULE_GROUPS = ['main', 'team', 'materials', 'money', 'personal'] as const;
+export const MODULE_GROUPS = ['main', 'money', 'materials', 'team', 'personal'] as const;
 
 export type ModuleGroup = (typeof MODULE_GROUPS)[number];
 

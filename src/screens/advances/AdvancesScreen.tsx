@@ -91,6 +91,7 @@ export function AdvancesScreen() {
     >
       <ListScreen
         {...list}
+        selectedId={beside?.id}
         title={t('advances.title')}
         toolbar={
           <>

@@ -32,7 +32,6 @@ export function HomeLayout({ card, action, children }: ClockParts) {
       {seesCrew && <CrewCard />}
       <TodayCard />
       <ApprovalsCard />
-      <MoneyCard />
     </>
   );
   const own = (
@@ -69,11 +68,13 @@ export function HomeLayout({ card, action, children }: ClockParts) {
         >
           {card}
           {action}
+          <MoneyCard />
           {!isWorker && own}
         </Columns>
       ) : (
         <>
           {overview}
+          <MoneyCard />
           {card}
           {own}
         </>

@@ -11,12 +11,13 @@ export function InvoiceRow({ invoice, onPress }: { invoice: InvoiceSummary; onPr
   const t = useT();
   const { party, number, total, paid, status } = invoice;
   const remaining = remainingOn(invoice);
+  const unbrokenDueText = useDueText(invoice).replaceAll(' ', '\u00a0');
   return (
     <AmountRow
       title={party}
       amount={rupiahText(total)}
       isVoid={status === 'void'}
-      detail={[number, useDueText(invoice)]}
+      detail={[number, unbrokenDueText]}
       badge={<InvoiceBadge status={status} />}
       onPress={onPress}
     >

@@ -59,7 +59,13 @@ function Actions({ onOpen }: { onOpen: OnOpen }) {
   );
 }
 
-export function StockList({ stock, onOpen }: { stock: StockSearch; onOpen: OnOpen }) {
+interface Props {
+  stock: StockSearch;
+  selectedId?: string;
+  onOpen: OnOpen;
+}
+
+export function StockList({ stock, selectedId, onOpen }: Props) {
   const t = useT();
   const open = useOpen();
   const mayManage = useMay('stockManage');
@@ -78,6 +84,7 @@ export function StockList({ stock, onOpen }: { stock: StockSearch; onOpen: OnOpe
   return (
     <ListScreen
       title={t('stock.title')}
+      selectedId={selectedId}
       query={isFromPhone ? { ...query, data: onPhone, error: null } : query}
       actions={
         <>

@@ -19,6 +19,7 @@ export function StockScreen({ only }: { only?: 'low' }) {
     <Panes beside={besideId && <ProductScreen key={besideId} productId={besideId} />}>
       <StockList
         stock={stock}
+        selectedId={besideId}
         onOpen={isDesk ? choose : (productId) => open('product', { productId })}
       />
     </Panes>

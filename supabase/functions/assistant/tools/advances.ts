@@ -8,7 +8,7 @@ import { person } from './arguments.ts';
 import { REQUEST_STATUSES } from './leave.ts';
 import { MOST_ROWS, status, tableOf } from './tables.ts';
 import { type Answer, defineTool } from './tool.ts';
-import { countText, sentences } from './wording.ts';
+import { countText, joinLines } from './wording.ts';
 
 const LATEST = 12;
 
@@ -47,7 +47,7 @@ async function ofEverybody(caller: Caller): Promise<Answer> {
     debtors,
   );
   return {
-    text: sentences(
+    text: joinLines(
       `${t('Still owed', 'Sisa kasbon')}: ${rupiahText(totals.owed)}, ${countText(totals.debtors, 'person', caller)}.`,
       totals.requests > 0 &&
         `${t('Waiting', 'Menunggu')}: ${countText(totals.requests, 'request', caller)}.`,
@@ -70,7 +70,7 @@ async function ofMember({ id }: Named, { t, read, language, company }: Caller): 
     book,
   );
   return {
-    text: sentences(
+    text: joinLines(
       `${t('Still owed', 'Sisa kasbon')}: ${rupiahText(standing.owed)}.`,
       standing.waiting > 0 &&
         `${t('Waiting for approval', 'Menunggu persetujuan')}: ${rupiahText(standing.waiting)}.`,

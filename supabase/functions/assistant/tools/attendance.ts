@@ -137,7 +137,7 @@ export const attendance = defineTool({
           )
         : args.person && isOneDay
           ? ownDay
-          : counts.join(' '),
+          : counts.join('\n'),
       tables,
       link: attendanceLink(args.period, caller),
     };

@@ -7,7 +7,7 @@ import type { Caller } from '../caller.ts';
 import { named, oneOf, period } from './arguments.ts';
 import { sumOf, tableOf } from './tables.ts';
 import { defineTool } from './tool.ts';
-import { datesText, sentences } from './wording.ts';
+import { datesText, joinLines } from './wording.ts';
 
 const { cash_category, cash_direction } = Constants.public.Enums;
 
@@ -67,11 +67,10 @@ export const cashFlow = defineTool({
 
     return {
       scope: [t('Cash flow', 'Arus kas'), project?.name, datesText(dates, caller)],
-      text: sentences(
-        t(
-          `In: ${inflow}. Out: ${outflow}. Net: ${net}.`,
-          `Masuk: ${inflow}. Keluar: ${outflow}. Bersih: ${net}.`,
-        ),
+      text: joinLines(
+        `${t('In', 'Masuk')}: ${inflow}.`,
+        `${t('Out', 'Keluar')}: ${outflow}.`,
+        `${t('Net', 'Bersih')}: ${net}.`,
         !project &&
           `${dates.to < today ? t('Closing balance', 'Saldo akhir') : t('Balance now', 'Saldo sekarang')}: ${rupiahText(summary.closing)}.`,
       ),

@@ -3,7 +3,7 @@ import { named, oneOf, period, person } from './arguments.ts';
 import { sumOf, tableOf } from './tables.ts';
 import { attendanceLink, dayLink, readTallies } from './tallies.ts';
 import { defineTool } from './tool.ts';
-import { datesText, durationText, sentences } from './wording.ts';
+import { datesText, durationText, joinLines } from './wording.ts';
 
 export const hours = defineTool({
   title: { en: 'Hours and overtime', id: 'Jam kerja dan lembur' },
@@ -33,7 +33,7 @@ export const hours = defineTool({
         args.project?.name,
         datesText(args.period, caller),
       ],
-      text: sentences(
+      text: joinLines(
         !args.show && `${t('Worked', 'Total')}: ${total('workedSeconds')}.`,
         `${t('Overtime', 'Lembur')}: ${total('overtimeSeconds')}.`,
         args.project &&

@@ -133,7 +133,7 @@ export const invoicesAndBills = defineTool({
               (it) => [it.party, it.number].filter(Boolean).join(' · '),
             ],
             [t('Due', 'Jatuh tempo'), 'day', (it) => it.dueDate],
-            ['Total', 'rupiah', (it) => it.total, total],
+            [t('Amount', 'Nilai'), 'rupiah', (it) => it.total, total],
             left > 0 && [t('To be paid', 'Sisa'), 'rupiah', (it) => it.total - it.paid, left],
             ['Status', 'status', (it) => STATUSES[it.status][language]],
           ],

@@ -8,7 +8,7 @@ import { named, oneOf, period, text } from './arguments.ts';
 import { findProducts, noSuchProduct, type Product } from './products.ts';
 import { MOST_ROWS, sumOf, tableOf } from './tables.ts';
 import { type Answer, defineTool } from './tool.ts';
-import { countText, datesText, nothingMatches, sentences } from './wording.ts';
+import { countText, datesText, joinLines, nothingMatches } from './wording.ts';
 
 const pathOf = ({ id }: Named) => `/stock/products/${id}`;
 
@@ -20,7 +20,7 @@ function oneProduct(item: Product, warehouse: Named | undefined, { t }: Caller):
   const least = quantityText(item.minQty, unit);
   return {
     scope: [t('Stock', 'Stok'), item.name, warehouse?.name],
-    text: sentences(
+    text: joinLines(
       `${quantityText(heldIn(warehouse, item), unit)}.`,
       item.low && t(`Low: the minimum is ${least}.`, `Menipis: minimumnya ${least}.`),
       unitCost !== null &&
@@ -84,7 +84,7 @@ export const stock = defineTool({
         isNamed && `“${product}”`,
         warehouse?.name,
       ],
-      text: sentences(
+      text: joinLines(
         count === 0 ? t('None.', 'Tidak ada.') : `${countText(count, 'product', caller)}.`,
         isAll && !lowOnly && totals.low > 0 && `${t('Low', 'Menipis')}: ${totals.low}.`,
         isAll &&
@@ -163,7 +163,7 @@ export const materialUsage = defineTool({
         project?.name,
         datesText(dates, caller),
       ],
-      text: sentences(
+      text: joinLines(
         items.length === 0
           ? t('None.', 'Tidak ada.')
           : `${countText(items.length, 'product', caller)}.`,

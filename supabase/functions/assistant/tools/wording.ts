@@ -47,6 +47,9 @@ export function durationText(seconds: number, { t }: Caller) {
 export const sentences = (...each: (string | false | null | undefined)[]) =>
   each.filter(Boolean).join(' ');
 
+export const joinLines = (...lines: (string | false | null | undefined)[]) =>
+  lines.filter(Boolean).join('\n');
+
 export const tookAs = (typed: string, meant: string, { t }: Caller) =>
   t(`I read “${typed}” as “${meant}”.`, `“${typed}” saya baca sebagai “${meant}”.`);
 
