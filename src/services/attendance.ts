@@ -81,7 +81,7 @@ const monthRecap = z.array(
     name: z.string(),
     needsReview: z.boolean(),
     days: z.array(z.number()),
-    statuses: z.array(attendanceStatus),
+    statusIndexes: z.array(z.number()),
     worked: z.array(z.number()),
     overtime: z.array(z.number()),
   }),
@@ -89,11 +89,11 @@ const monthRecap = z.array(
 
 export async function fetchMonthRecap(companyId: string, month: Day) {
   const people = await rpc('month_recap', { p_company: companyId, p_month: month }, monthRecap);
-  return people.map(({ days, statuses, worked, overtime, ...person }) => ({
+  return people.map(({ days, statusIndexes, worked, overtime, ...person }) => ({
     ...person,
     days: days.map((dayOfMonth, index) => ({
       dayOfMonth,
-      status: statuses[index]!,
+      status: attendanceStatus.options[statusIndexes[index]!]!,
       worked: worked[index]! * SECOND,
       overtime: overtime[index]! * SECOND,
     })),

@@ -28,7 +28,7 @@ create index on public.expenses (project_id, status, date, saved_at) include (am
 alter table public.expenses enable row level security;
 grant select on public.expenses to authenticated;
 
-create policy "owners read expenses, approvers and finance once they are submitted"
+create policy "owners read expenses, approvers and finance once submitted"
 on public.expenses for select to authenticated
 using (
   member_id = any (array(select private.my_member_ids()))

@@ -123,11 +123,11 @@ language sql stable set search_path = '' as $$
   worked as (
     -- Merged, as a foreman and the worker may each have sent the same hours.
     select date_part('epoch', sum(upper(span) - lower(span)))::integer as seconds,
-      max(upper(span)) - min(lower(span)) as first_in_to_last_out
+      date_part('epoch', max(upper(span)) - min(lower(span)))::integer as elapsed_seconds
     from unnest((select range_agg(tstzrange(clock_in_at, clock_out_at, '[]')) from times)) span
   )
   select case when seconds is null then 0 else daily_wage + private.overtime_pay(overtime_hourly * greatest(
-    0, seconds - private.unpaid_break(c.unpaid_break_minutes, seconds, first_in_to_last_out) - private.regular_seconds()
+    0, seconds - private.unpaid_break(c.unpaid_break_minutes, seconds, elapsed_seconds - seconds) - private.regular_seconds()
   )) end
   from worked, public.companies c, private.wage_spans(member.company_id, day, day) wage
   where c.id = member.company_id and wage.member_id = member.id

@@ -47,12 +47,14 @@ declare
 begin
   return (
     with mine as (
-      select * from private.pending_approvals
+      select id, kind, requester_id, amount, note, requested_at from private.pending_approvals
       where company_id = p_company and private.decision_right(me, needs, requester_id, amount) = 'granted'
     ),
     counted as (select kind, count(*) from mine group by kind order by kind),
     page as (
-      select a.id, a.kind, m.name, a.amount, a.note, a.facts
+      -- `facts` is expensive, so it is computed only for the rows of the page.
+      select a.id, a.kind, m.name, a.amount, a.note,
+        (select facts from private.pending_approvals where id = a.id and kind = a.kind) as facts
       from mine a
       join public.members m on m.id = a.requester_id
       where a.kind = coalesce(p_kind, a.kind) and strpos(lower(concat_ws(' ', m.name, a.note)), lower(p_search)) > 0

@@ -18,11 +18,10 @@ begin
       )
     ),
     'warehouse', array(select json_build_array(id, name, false) from public.warehouses where company_id = p_company and not archived),
+    -- Sizes and codes are excluded: the parser recognizes them by their digits.
     'productWords', array(
-      select word from (
-        select distinct string_to_table(name, ' ') as word from public.products where company_id = p_company and not archived
-      ) words
-      where word !~ '^[^[:alpha:]]*$|^[[:alpha:]]*-?[0-9]+$'
+      select distinct word from public.products, unnest(string_to_array(name, ' ')) word
+      where company_id = p_company and not archived and word !~ '[0-9]' and word ~ '[[:alpha:]]'
     )
   );
 end $$;

@@ -69,8 +69,8 @@ select throws_ok(
   'P0001', 'shift_not_found', 'and clocks no manager out'
 );
 select is_empty(
-  'select id from shifts union all select shift_id from live_positions union all select member_id from private.daily_hours',
-  'a foreman gains nobody''s shifts, positions or hours'
+  'select id from shifts union all select shift_id from live_positions',
+  'a foreman gains nobody''s shifts or positions'
 );
 
 select * from finish();

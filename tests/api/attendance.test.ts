@@ -1,3 +1,4 @@
+import { attendanceStatus } from '@domain/attendance';
 import { overtimeBeginsAfter } from '@domain/shifts';
 import { dayAfter, dayOf, HOUR, MINUTE, SECOND } from '@domain/time';
 import { addMissedShift, assignAt, establish, grantLeave, hoursOf } from '../support/attendance';
@@ -172,7 +173,11 @@ test('the month recap is complete past 1,000 rows', async () => {
     p_month: '2026-03-15',
   });
   const days = recap.flatMap((person) =>
-    person.statuses.map((status, index) => [status, person.worked[index], person.overtime[index]]),
+    person.statusIndexes.map((statusIndex, index) => [
+      attendanceStatus.options[statusIndex],
+      person.worked[index],
+      person.overtime[index],
+    ]),
   );
   expect(days).toEqual(Array(40 * 31).fill(['present', 9 * 3600, 3600]));
 });

@@ -31,7 +31,7 @@ export const RELATION_READERS = indexByName([
   [
     OWNER_AND_MANAGERS,
     `member_contacts assignments private.assignment_windows shifts shift_claims shift_edits
-    private.recorded_shifts private.shifts_now private.daily_hours location_pings tracking_changes
+    private.recorded_shifts private.shifts_now location_pings tracking_changes
     leave_requests expenses cash_advances`,
   ],
   [OWNER_AND_ADMINS, `wages payslips advance_repayments deletion_requests tracking_consents`],
@@ -47,7 +47,8 @@ export const RELATION_READERS = indexByName([
     private.cash_days private.cash_months private.pending_leave private.pending_expense
     private.pending_purchase private.pending_advance private.pending_approvals
     private.advance_balances private.deduction_limits private.labour_costs private.listed_payslips
-    private.erasures private.member_cards private.exchanges`,
+    private.erasures private.member_cards private.exchanges private.daily_hours private.work_days
+    private.computed_work_days private.stored_work_days`,
   ],
 ]);
 
