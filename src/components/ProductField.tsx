@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Fill, IconButton, Inline } from '@/components/kit';
 import { ChoiceCover } from '@/components/kit/ChoiceCover';
@@ -16,7 +16,7 @@ interface PickerProps {
 }
 
 /** Picks a product by name or SKU, and then closes. It works with no signal. */
-export function ProductPicker({ chosenId = '', onPick, onClose }: PickerProps) {
+function ProductPicker({ chosenId = '', onPick, onClose }: PickerProps) {
   const t = useT();
   const products = useProductsOnPhone();
   const choices = useMemo(
@@ -39,6 +39,33 @@ export function ProductPicker({ chosenId = '', onPick, onClose }: PickerProps) {
   );
 }
 
+interface ProductChooserProps extends Pick<PickerProps, 'chosenId' | 'onPick'> {
+  renderListButton: (openList: () => void) => ReactNode;
+}
+
+/** A button that opens the product list, beside one that opens the scanner. */
+export function ProductChooser({ chosenId, onPick, renderListButton }: ProductChooserProps) {
+  const t = useT();
+  const [openModal, setOpenModal] = useState<'list' | 'scanner'>();
+  const closeModal = () => setOpenModal(undefined);
+  return (
+    <Inline gap={1}>
+      <Fill>{renderListButton(() => setOpenModal('list'))}</Fill>
+      <IconButton
+        look="accent"
+        size={56}
+        icon="barcode-outline"
+        label={t('stock.scan.title')}
+        onPress={() => setOpenModal('scanner')}
+      />
+      {openModal === 'list' && (
+        <ProductPicker chosenId={chosenId} onPick={onPick} onClose={closeModal} />
+      )}
+      {openModal === 'scanner' && <ProductScanner onFound={onPick} onClose={closeModal} />}
+    </Inline>
+  );
+}
+
 /** A product, picked from the list or scanned. Its schema is `productField`. */
 export function ProductField<Values extends FieldValues>({
   label,
@@ -48,32 +75,23 @@ export function ProductField<Values extends FieldValues>({
   const t = useT();
   const { value, onChange, problem } = useField(field);
   const product: PickedProduct | null = value;
-  const [way, setWay] = useState<'list' | 'scan'>();
-  const close = () => setWay(undefined);
 
   return (
     <Labelled label={label} hint={hint ?? product?.sku} problem={problem}>
-      <Inline gap={1}>
-        <Fill>
+      <ProductChooser
+        chosenId={product?.id}
+        onPick={onChange}
+        renderListButton={(openList) => (
           <Opener
             label={label}
             text={product?.name ?? t('stock.chooseOrScan')}
             icon="chevron-down"
             isBlank={!product}
             invalid={Boolean(problem)}
-            onPress={() => setWay('list')}
+            onPress={openList}
           />
-        </Fill>
-        <IconButton
-          look="accent"
-          size={56}
-          icon="barcode-outline"
-          label={t('stock.scan.title')}
-          onPress={() => setWay('scan')}
-        />
-      </Inline>
-      {way === 'list' && <ProductPicker chosenId={product?.id} onPick={onChange} onClose={close} />}
-      {way === 'scan' && <ProductScanner onFound={onChange} onClose={close} />}
+        )}
+      />
     </Labelled>
   );
 }

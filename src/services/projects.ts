@@ -2,30 +2,11 @@ import { z } from 'zod';
 import { attachmentList } from '@domain/attachments';
 import { projectPlace } from '@domain/geo';
 import { ROLES } from '@domain/permissions';
-import { type ProjectForm, projectStatus } from '@domain/projects';
+import { projectCard, projectCost, type ProjectForm } from '@domain/projects';
 import { materialUsage } from '@domain/stock';
 import { rpc, saved } from './call';
 import { named, noteList } from './notes';
 import { task } from './tasks';
-
-const card = named.extend({
-  client: z.string().nullable(),
-  status: projectStatus,
-  progress: z.object({
-    percent: z.number(),
-    tasks: z.number(),
-    done: z.number(),
-    overdue: z.number(),
-  }),
-});
-
-const cost = z.object({
-  budget: z.number(),
-  total: z.number(),
-  parts: z.array(
-    z.object({ part: z.enum(['materials', 'expenses', 'labour']), amount: z.number() }),
-  ),
-});
 
 const person = named.extend({ role: z.enum(ROLES) });
 
@@ -38,14 +19,14 @@ const lists = z.object({
 });
 
 const projectDetail = lists.omit({ notes: true }).extend({
-  card,
+  card: projectCard,
   site: projectPlace.shape.site,
-  cost: cost.nullable(),
+  cost: projectCost.nullable(),
   team: z.array(person),
   usage: materialUsage,
 });
 
-const cards = z.array(card);
+const cards = z.array(projectCard);
 const people = z.array(person.extend({ onTeam: z.boolean() }));
 
 export type ProjectDetail = z.output<typeof projectDetail>;

@@ -1,21 +1,8 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useFieldArray, type UseFormReturn, useFormState } from 'react-hook-form';
-import {
-  Button,
-  Card,
-  Divider,
-  Fact,
-  Fill,
-  IconButton,
-  Inline,
-  Notice,
-  Stack,
-  Text,
-  toast,
-} from '@/components/kit';
+import { Button, Card, Divider, Fact, Notice, Stack, Text, toast } from '@/components/kit';
 import type { Form } from '@/components/kit/form';
-import { ProductPicker } from '@/components/ProductField';
-import { ProductScanner } from '@/components/scan/ProductScanner';
+import { ProductChooser } from '@/components/ProductField';
 import { useMay } from '@/context/MemberProvider';
 import { useCatalogue } from '@/hooks/catalogue';
 import { useOpen } from '@/hooks/navigation';
@@ -31,8 +18,6 @@ function AddProduct({ onAdd }: { onAdd: (product: PickedProduct) => void }) {
   const open = useOpen();
   const mayRegister = useMay('stockManage');
   const catalogue = useCatalogue({ staleTime: 0 });
-  const [way, setWay] = useState<'list' | 'scan'>();
-  const close = () => setWay(undefined);
 
   if (catalogue.data?.products.length === 0 && !catalogue.isFetching) {
     return (
@@ -43,25 +28,12 @@ function AddProduct({ onAdd }: { onAdd: (product: PickedProduct) => void }) {
     );
   }
   return (
-    <Inline gap={1}>
-      <Fill>
-        <Button
-          look="outline"
-          icon="add"
-          label={t('purchases.addProduct')}
-          onPress={() => setWay('list')}
-        />
-      </Fill>
-      <IconButton
-        look="accent"
-        size={56}
-        icon="barcode-outline"
-        label={t('stock.scan.title')}
-        onPress={() => setWay('scan')}
-      />
-      {way === 'list' && <ProductPicker onPick={onAdd} onClose={close} />}
-      {way === 'scan' && <ProductScanner onFound={onAdd} onClose={close} />}
-    </Inline>
+    <ProductChooser
+      onPick={onAdd}
+      renderListButton={(openList) => (
+        <Button look="outline" icon="add" label={t('purchases.addProduct')} onPress={openList} />
+      )}
+    />
   );
 }
 

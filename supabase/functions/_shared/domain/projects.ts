@@ -9,6 +9,27 @@ import type { Day } from './time.ts';
 export const projectStatus = z.enum(Constants.public.Enums.project_status);
 export const taskStatus = z.enum(Constants.public.Enums.task_status);
 
+export const projectCard = z.object({
+  id: z.string(),
+  name: z.string(),
+  client: z.string().nullable(),
+  status: projectStatus,
+  progress: z.object({
+    percent: z.number(),
+    tasks: z.number(),
+    done: z.number(),
+    overdue: z.number(),
+  }),
+});
+
+export const projectCost = z.object({
+  budget: z.number(),
+  total: z.number(),
+  parts: z.array(
+    z.object({ part: z.enum(['materials', 'expenses', 'labour']), amount: z.number() }),
+  ),
+});
+
 export const projectForm = z.object({
   name,
   client: z.string().trim().max(100, 'nameTooLong'),

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { rupiahText } from '../../_shared/domain/amounts.ts';
 import type { Named } from '../../_shared/domain/assistant/draft.ts';
-import { type ProjectStatus, projectStatus } from '../../_shared/domain/projects.ts';
+import {
+  projectCard,
+  projectCost,
+  type ProjectStatus,
+  projectStatus,
+} from '../../_shared/domain/projects.ts';
 import { Refusal } from '../../_shared/domain/refusal.ts';
 import type { Caller } from '../caller.ts';
 import { named, oneOf } from './arguments.ts';
@@ -21,27 +26,7 @@ const PARTS = {
   labour: { en: 'Labour', id: 'Upah' },
 };
 
-const cost = z.object({
-  budget: z.number(),
-  total: z.number(),
-  parts: z.array(
-    z.object({ part: z.enum(['materials', 'expenses', 'labour']), amount: z.number() }),
-  ),
-});
-
-const card = z.object({
-  id: z.string(),
-  name: z.string(),
-  client: z.string().nullable(),
-  status: projectStatus,
-  progress: z.object({
-    percent: z.number(),
-    tasks: z.number(),
-    done: z.number(),
-    overdue: z.number(),
-  }),
-  cost: cost.nullable(),
-});
+const card = projectCard.extend({ cost: projectCost.nullable() });
 
 type Card = z.output<typeof card>;
 
@@ -59,7 +44,7 @@ export async function readProjects(
   return cards;
 }
 
-const costLabel = ({ parts }: z.output<typeof cost>, { t }: Caller) =>
+const costLabel = ({ parts }: z.output<typeof projectCost>, { t }: Caller) =>
   parts.some(({ part }) => part === 'labour')
     ? t('Cost to date', 'Biaya sejauh ini')
     : t('Cost to date, excluding labour', 'Biaya sejauh ini, di luar upah');
