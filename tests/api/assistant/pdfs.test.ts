@@ -51,6 +51,41 @@ test('a member without the finance permission gets a table and no draft', async 
   expect(getCells(reply.tables[0])).toContainEqual(['Supplier', 'PT Baja Perkasa']);
 });
 
+test.each(['Sisa pembayaran', 'Balance due', 'Left to pay'])(
+  'a bill is for the amount labelled "%s"',
+  async (label) => {
+    const payment = [
+      ['', '', 'Paid', '2.000.000'],
+      ['', '', label, '5.548.000'],
+    ];
+
+    const reply = await sendPdf(buildPdf([...buildSupplierInvoice(), ...payment]));
+
+    expect(reply.draft.total).toBe(5_548_000);
+  },
+);
+
+describe('a PDF that is not an invoice', () => {
+  const REPORT = [
+    ['Keterangan', 'Lokasi', 'Biaya'],
+    ['Solar pikap', 'Cibubur', 'Rp 150.000'],
+    ['Sewa molen', 'Cikeas', 'Rp 1.250.000'],
+    ['Makan lembur', 'Depok', 'Rp 100.000'],
+  ];
+
+  test('gives its table with a total', async () => {
+    const [table] = (await sendPdf(buildPdf(REPORT))).tables;
+
+    expect(table.totals).toEqual([null, null, 1_500_000]);
+  });
+
+  test('gives no total when a column mixes amounts with other text', async () => {
+    const lines = [...REPORT, ['Dicetak oleh', 'Ratna', '27 Nov 2026'], REPORT[1]];
+
+    expect((await sendPdf(buildPdf(lines))).tables).toBeUndefined();
+  });
+});
+
 test.each([
   ['looks like a scan', () => buildPdf([['Scanned with CamScanner']])],
   ['is locked with a password', () => buildPdf(buildSupplierInvoice(), { userPassword: 'x' })],

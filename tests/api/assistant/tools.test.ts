@@ -69,6 +69,24 @@ describe('ambiguous input', () => {
     expect(reply.tables).toBeUndefined();
   });
 
+  test.each([
+    'pengeluaran selain bensin',
+    'jam kerja kecuali budi',
+    'expenses except fuel',
+    'expenses other than fuel',
+  ])('the exclusion in "%s" returns a choice and no figure', async (text) => {
+    const reply = await sendMessage(company.admin, { text });
+
+    expect(reply.choices).toHaveLength(1);
+    expect(reply.text).not.toMatch(/\d/);
+  });
+
+  test('a material that is not in the catalogue is not respelled', async () => {
+    const reply = await sendMessage(company.admin, { text: 'stok besi' });
+
+    expect(reply.text).toBe('No product matches “besi”.');
+  });
+
   test('an unrelated sentence returns the menu and no figure', async () => {
     const { worker } = await newCompany();
 

@@ -38,6 +38,8 @@ const INDONESIAN = spellings({
   keramik: 'tile ceramic',
 });
 
+const COMMON_NOUNS = new Set([...INDONESIAN].flat());
+
 export interface Spelling {
   /** The word as the vocabulary or a name has it. */
   text: string;
@@ -73,6 +75,9 @@ export function respell(plain: string, names: Set<string>, isName: boolean): Spe
   const isMine = plain.endsWith('ku');
   const stem = stems.map((it) => (isName ? named(it) : (everyday(it) ?? named(it)))).find(Boolean);
   if (stem) return { text: stem, isMine };
+
+  // A correctly spelled noun is not a typo, even if the company has no record with that name.
+  if (COMMON_NOUNS.has(plain)) return { text: plain };
 
   const halves = isName ? undefined : halvesOf(plain);
   if (halves) return { text: halves };

@@ -12,6 +12,8 @@ import { readSentence } from './sentence.ts';
 /** More than a reply takes, so that it can say that it left some out. */
 const MOST_READINGS = 10;
 
+const EXCLUSION = /\b(selain|kecuali|bukan|except|excluding|besides|other than|apart from) \w/;
+
 interface Reading {
   /** What to run, or with `isUnsure` what to offer. */
   calls: ToolCall[];
@@ -86,6 +88,10 @@ function read(parts: Part[], speaker: Speaker, previous?: ToolCall): Reading {
     return { calls, isUnsure: true, left: [] };
   }
   const reading = ask(tool, parts);
+  // No tool has a negative filter, and ignoring the word would return the opposite of what was asked.
+  if (EXCLUSION.test(textOf(parts))) {
+    return { ...only(tool), isUnsure: true };
+  }
   return (reading.left.every(isUnknown) ? undefined : askTwo(parts, speaker)) ?? reading;
 }
 

@@ -15,7 +15,7 @@ const KINDS = [
   ],
   [
     'due',
-    /^(sisa|kurang bayar|kekurangan|saldo (terutang|tagihan|jatuh tempo)|pelunasan|remaining|outstanding)|^(balance|(total )?(balance|amount) due|total due)$/,
+    /^(sisa|kurang bayar|kekurangan|saldo (terutang|tagihan|jatuh tempo)|pelunasan|remaining|outstanding|left to pay)|^(balance|(total )?(balance|amount) due|total due)$/,
   ],
   [
     'final',

@@ -1,7 +1,9 @@
 import { replyToInvoice } from '../invoice/reply.ts';
+import { productList } from '../products/columns.ts';
 import { type FileReading, LONGEST_TEXT, type Reader } from '../reader.ts';
 import { replyToTables } from '../sheets-reply.ts';
-import { findTables } from '../tables/find.ts';
+import { columnsOf } from '../tables/columns.ts';
+import { findTables, type FoundTable } from '../tables/find.ts';
 import { clipped } from '../text.ts';
 import { Unreadable } from '../unreadable.ts';
 import { sheetIn } from './grid.ts';
@@ -9,12 +11,22 @@ import { type Page, pageOf } from './layout.ts';
 import { checkUnpackedSize } from './weigh.ts';
 
 const NOTHING_KNOWN = {
-  en: "I can read this PDF, but found no supplier's invoice and no table in it.",
-  id: 'PDF ini terbaca, tetapi saya tidak menemukan faktur pemasok atau tabel di dalamnya.',
+  en: "I can read this PDF, but found no supplier's invoice and no table that I can add up.",
+  id: 'PDF ini terbaca, tetapi saya tidak menemukan faktur pemasok atau tabel yang bisa dijumlahkan.',
 };
 
 /** A scanning app stamps its name on each page, and a font with no letter codes reads as noise. */
 const hasWords = (text: string) => new Set(text.match(/\p{L}{3,}|\d{3}/gu)).size > 5;
+
+const MAX_UNREADABLE_RATIO = 0.05;
+
+/** A PDF's grid is inferred from text positions. Mixed cell types mean that it is not a real table. */
+const hasConsistentColumns = (table: FoundTable) =>
+  columnsOf(table).columns.every((column) => {
+    if (column.type === 'text') return true;
+    const unreadableCells = column.cells.filter((cell) => column.read(cell) === undefined);
+    return unreadableCells.length <= MAX_UNREADABLE_RATIO * column.cells.length;
+  });
 
 export async function readPages(pages: Page[], reader: Reader): Promise<FileReading> {
   const lines = pages.flat().map((line) => line.map(({ text }) => text).join('\t'));
@@ -25,7 +37,10 @@ export async function readPages(pages: Page[], reader: Reader): Promise<FileRead
   if (invoice) return { ...invoice, text };
   const sheet = sheetIn(pages);
   const tables = sheet ? findTables(sheet) : [];
-  if (tables.length === 0) return { reply: { text: NOTHING_KNOWN[reader.language] }, text };
+  const isReliable = (table: FoundTable) => productList(table) || hasConsistentColumns(table);
+  if (tables.length === 0 || !tables.every(isReliable)) {
+    return { reply: { text: NOTHING_KNOWN[reader.language] }, text };
+  }
   return { reply: await replyToTables(tables, reader), text };
 }
 
