@@ -7,6 +7,7 @@ import {
 } from 'expo/config-plugins';
 
 const APP_ID = 'id.regu.app';
+const BUILD_NUMBER = 1;
 const BLACK = '#000000';
 const PAGE = '#E0E0E0';
 const ACCENT = '#FFA500';
@@ -48,11 +49,13 @@ const config = {
   locales: { en: { ios: purposes.en }, id: { ios: purposes.id } },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // A restored backup would put one phone's session and outbox on another.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BLACK },
