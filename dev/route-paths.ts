@@ -6,7 +6,7 @@ export const fillPath = (path: string, parameters: Record<string, string>) =>
     return value;
   });
 
-/** Selects one record id for each route parameter. `$1` is the id of a company's admin. */
+/** Selects one record id for each route parameter. `$1` is the e-mail address of an admin. */
 export const ROUTE_PARAMETERS_QUERY = `
   select shift.id as "shiftId", shift.member_id as "memberId", shift.work_date::text as day,
     task.id as "taskId", task.project_id as "projectId",
@@ -18,9 +18,9 @@ export const ROUTE_PARAMETERS_QUERY = `
     (select id from payroll_periods where company_id = admin.company_id and status = 'draft' limit 1) as "periodId",
     (select id from payslips where company_id = admin.company_id limit 1) as "payslipId",
     (select id from cash_advances where company_id = admin.company_id limit 1) as "advanceId"
-  from members admin,
+  from member_contacts admin,
     lateral (select * from tasks where company_id = admin.company_id limit 1) task,
     lateral (
       select * from shifts where company_id = admin.company_id and status = 'closed' order by work_date desc limit 1
     ) shift
-  where admin.id = $1`;
+  where admin.email = $1`;

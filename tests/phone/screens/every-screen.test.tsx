@@ -11,11 +11,7 @@ const FAILURE_TEXT = /^(This screen stopped working|Could not load this|Sign in)
 let routeParameters;
 
 beforeAll(async () => {
-  const [admin] = await sql(
-    'select member_id as id from member_contacts where email = $1',
-    DEMO_LOGINS.admin,
-  );
-  [routeParameters] = await sql(ROUTE_PARAMETERS_QUERY, admin.id);
+  [routeParameters] = await sql(ROUTE_PARAMETERS_QUERY, DEMO_LOGINS.admin);
 });
 
 describe.each(Object.entries(DEMO_LOGINS))('with the demo data, the %s', (_, email) => {
