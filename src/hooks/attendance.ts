@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useMember } from '@/context/MemberProvider';
 import {
   fetchMemberDay,
   fetchMonthRecap,
@@ -56,26 +57,19 @@ export function useTeamDay(day: Day) {
 export const useMemberDay = (memberId: string, day: Day) =>
   useRead(['member-day', memberId, day], (companyId) => fetchMemberDay(companyId, memberId, day));
 
-function withTotals(person: Awaited<ReturnType<typeof fetchMonthRecap>>[number]) {
-  const { days } = person;
-  const count = (wanted: AttendanceStatus) => days.filter(({ status }) => status === wanted).length;
+function addStatusCounts(person: Awaited<ReturnType<typeof fetchMonthRecap>>[number]) {
+  const countDays = (status: AttendanceStatus) =>
+    person.days.filter((day) => day.status === status).length;
   return {
     ...person,
-    days: new Map(days.map((day) => [day.dayOfMonth, day])),
-    // A day with one shift closed and another running is present already, as it is for payroll.
-    present:
-      count('present') +
-      count('late') +
-      days.filter((day) => day.status === 'onShift' && day.worked > 0).length,
-    late: count('late'),
-    absent: count('absent'),
-    leave: count('leave'),
-    worked: days.reduce((sum, day) => sum + day.worked, 0),
-    overtime: days.reduce((sum, day) => sum + day.overtime, 0),
+    days: new Map(person.days.map((day) => [day.dayOfMonth, day])),
+    late: countDays('late'),
+    absent: countDays('absent'),
+    leave: countDays('leave'),
   };
 }
 
-export type PersonMonth = ReturnType<typeof withTotals>;
+export type PersonMonth = ReturnType<typeof addStatusCounts>;
 
 export function useMonthRecap(month: Day) {
   const query = useRead(['month-recap', month], (companyId) => fetchMonthRecap(companyId, month), {
@@ -84,5 +78,11 @@ export function useMonthRecap(month: Day) {
     gcTime: 5 * MINUTE,
   });
   const { data } = query;
-  return { query, people: useMemo(() => (data ?? []).map(withTotals), [data]) };
+  const { company } = useMember();
+  return {
+    query,
+    people: useMemo(() => (data ?? []).map(addStatusCounts), [data]),
+    fetchWithDailyHours: async () =>
+      (await fetchMonthRecap(company.id, month, { withDailyHours: true })).map(addStatusCounts),
+  };
 }

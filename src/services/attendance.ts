@@ -82,20 +82,40 @@ const monthRecap = z.array(
     needsReview: z.boolean(),
     days: z.array(z.number()),
     statusIndexes: z.array(z.number()),
-    worked: z.array(z.number()),
-    overtime: z.array(z.number()),
+    present: z.number(),
+    workedSeconds: z.number(),
+    overtimeSeconds: z.number(),
+    dailyWorkedSeconds: z.array(z.number()).nullable(),
+    dailyOvertimeSeconds: z.array(z.number()).nullable(),
   }),
 );
 
-export async function fetchMonthRecap(companyId: string, month: Day) {
-  const people = await rpc('month_recap', { p_company: companyId, p_month: month }, monthRecap);
-  return people.map(({ days, statusIndexes, worked, overtime, ...person }) => ({
-    ...person,
-    days: days.map((dayOfMonth, index) => ({
+const toDurations = (workedSeconds: number, overtimeSeconds: number) => ({
+  worked: workedSeconds * SECOND,
+  overtime: overtimeSeconds * SECOND,
+});
+
+/** Each day has `hours` only if `withDailyHours` is set, which doubles the size of the response. */
+export async function fetchMonthRecap(
+  companyId: string,
+  month: Day,
+  { withDailyHours = false } = {},
+) {
+  const args = { p_company: companyId, p_month: month, p_with_daily_hours: withDailyHours };
+  const people = await rpc('month_recap', args, monthRecap);
+  return people.map(({ dailyWorkedSeconds, dailyOvertimeSeconds, ...person }) => ({
+    id: person.id,
+    name: person.name,
+    needsReview: person.needsReview,
+    present: person.present,
+    ...toDurations(person.workedSeconds, person.overtimeSeconds),
+    days: person.days.map((dayOfMonth, index) => ({
       dayOfMonth,
-      status: attendanceStatus.options[statusIndexes[index]!]!,
-      worked: worked[index]! * SECOND,
-      overtime: overtime[index]! * SECOND,
+      status: attendanceStatus.options[person.statusIndexes[index]!]!,
+      hours:
+        dailyWorkedSeconds &&
+        dailyOvertimeSeconds &&
+        toDurations(dailyWorkedSeconds[index]!, dailyOvertimeSeconds[index]!),
     })),
   }));
 }

@@ -1,4 +1,5 @@
 create extension if not exists btree_gist with schema extensions;
+create extension if not exists pg_trgm with schema extensions;
 
 -- Helpers live here, out of the API's reach.
 create schema private;

@@ -28,11 +28,16 @@ return json_build_object(
 
 -- The wage that lists show: the one in force, or else the first to come.
 create view private.listed_wages as
-select distinct on (w.company_id, w.member_id) w.company_id, w.member_id, private.wage_json(w) as wage
-from public.wages w
-join public.companies c on c.id = w.company_id,
-lateral (select w.effective_from - private.local_date(now(), c.timezone) as days) ahead
-order by w.company_id, w.member_id, ahead.days > 0, abs(ahead.days);
+select m.company_id, m.id as member_id, coalesce(
+  (
+    select private.wage_json(w) from public.wages w
+    where member_id = m.id and effective_from <= private.local_date(now(), c.timezone)
+    order by effective_from desc limit 1
+  ),
+  (select private.wage_json(w) from public.wages w where member_id = m.id order by effective_from limit 1)
+) as wage
+from public.members m
+join public.companies c on c.id = m.company_id;
 
 create function public.wage_list(p_company uuid) returns json
 language plpgsql stable security definer set search_path = '' as $$

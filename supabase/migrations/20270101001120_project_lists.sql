@@ -1,11 +1,5 @@
 -- The lists of a project and of a task. Those in `private` leave the check of the caller to others.
 
-create function private.has_words(haystack text, search text) returns boolean
-language plpgsql immutable set search_path = '' as $$
-begin
-  return not exists (select from string_to_table(lower(search), ' ') word where strpos(lower(haystack), word) = 0);
-end $$;
-
 create view private.task_lines as
 select t.*, m.name as assignee_name, json_build_object(
   'id', t.id, 'title', t.title, 'dueDate', t.due_date, 'status', t.status, 'weight', t.weight,
@@ -31,12 +25,12 @@ begin
     select coalesce(json_agg(line), '[]') from (
       (select line from private.task_lines
        where project_id = project and status <> 'done'
-         and (search = '' or private.has_words(concat_ws(' ', title, assignee_name), search))
+         and (search = '' or lower(concat_ws(' ', title, assignee_name)) like all ((select private.search_patterns(search))::text[]))
        order by due_date, created_at limit most)
       union all
       (select line from private.task_lines
        where project_id = project and status = 'done'
-         and (search = '' or private.has_words(concat_ws(' ', title, assignee_name), search))
+         and (search = '' or lower(concat_ws(' ', title, assignee_name)) like all ((select private.search_patterns(search))::text[]))
        order by status_at desc limit most)
       limit most
     ) page
@@ -50,7 +44,7 @@ begin
     select coalesce(json_agg(line), '[]') from (
       select line from private.note_lines
       where project_id = project and report_date is not null
-        and (search = '' or private.has_words(text || ' ' || author_name, search))
+        and (search = '' or lower(text || ' ' || author_name) like all ((select private.search_patterns(search))::text[]))
       order by report_date desc, written_at desc limit most
     ) page
   );
@@ -95,7 +89,7 @@ begin
     select coalesce(json_agg(file), '[]') from (
       select file from private.arrived_attachments
       where parent_id = project and parent_type = 'project' and kind = 'document'
-        and (search = '' or private.has_words(name, search))
+        and (search = '' or lower(name) like all ((select private.search_patterns(search))::text[]))
       order by created_at desc limit most
     ) page
   );

@@ -18,8 +18,9 @@ begin
         m.id, m.name, coalesce(s.project_id, planned.project_id), s.id, private.ms(s.clock_in_at), away.to_date
       ) order by lower(m.name)), '[]')
       from public.members m
-      left join private.shifts_now s on s.member_id = m.id and s.company_id = p_company
-        and s.status = 'active' and s.status_now = 'active'
+      left join lateral (
+        select * from private.shifts_now where member_id = m.id and status = 'active' and status_now = 'active' limit 1
+      ) s on true
       left join (
         select distinct on (member_id) member_id, project_id from public.assignments
         where company_id = p_company and work_date between today - 1 and today + 1 and ends_at > now()

@@ -44,6 +44,7 @@ create unique index on public.invoices (company_id, lower(number)) where kind = 
 create unique index on public.invoices (purchase_id) where voided_at is null;
 create index on public.invoices (company_id, kind, due_date, created_at) where open;
 create index on public.invoices (company_id, kind, created_at);
+create index on public.invoices using gin (search_text extensions.gin_trgm_ops);
 
 create table public.invoice_lines (
   invoice_id uuid not null,

@@ -87,6 +87,8 @@ begin
     with matching as not materialized (
       select i, open, due_date, created_at from public.invoices i
       where company_id = p_company and kind = p_kind and search_text like all (patterns)
+        -- `like all` cannot use the trigram index, but a single pattern can.
+        and (p_search = '' or search_text like patterns[cardinality(patterns)])
         and (p_status is null or private.invoice_status(i, today) = p_status)
     )
     select coalesce(json_agg(private.invoice_summary(i, today)), '[]')

@@ -1,5 +1,3 @@
-create extension if not exists pg_trgm with schema extensions;
-
 create index on public.expenses using gin (note extensions.gin_trgm_ops);
 
 create function private.expense_json(e public.expenses) returns jsonb

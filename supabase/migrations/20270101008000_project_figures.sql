@@ -8,11 +8,10 @@ begin
       'tasks', tasks, 'done', done, 'overdue', overdue
     )
     from (
-      select count(*) as tasks, sum(weight) as weight,
-        count(*) filter (where status = 'done') as done,
-        sum(weight) filter (where status = 'done') as done_weight,
-        count(*) filter (where status <> 'done' and due_date < today) as overdue
-      from public.tasks where project_id = project
+      select coalesce(sum(task_count), 0) as tasks, sum(total_weight) as weight,
+        coalesce(sum(done_count), 0) as done, sum(done_weight) as done_weight,
+        (select count(*) from public.tasks where project_id = project and status <> 'done' and due_date < today) as overdue
+      from private.task_totals where project_id = project
     ) sums
   );
 end $$;

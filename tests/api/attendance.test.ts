@@ -171,12 +171,13 @@ test('the month recap is complete past 1,000 rows', async () => {
   const recap = await company.manager.call('month_recap', {
     p_company: company.id,
     p_month: '2026-03-15',
+    p_with_daily_hours: true,
   });
   const days = recap.flatMap((person) =>
     person.statusIndexes.map((statusIndex, index) => [
       attendanceStatus.options[statusIndex],
-      person.worked[index],
-      person.overtime[index],
+      person.dailyWorkedSeconds[index],
+      person.dailyOvertimeSeconds[index],
     ]),
   );
   expect(days).toEqual(Array(40 * 31).fill(['present', 9 * 3600, 3600]));

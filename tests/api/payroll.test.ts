@@ -276,7 +276,9 @@ describe('a payroll', () => {
     await expect(draftPayroll(admin, '2026-03-31', '2026-04-06')).rejects.toThrow(
       'periods_overlap',
     );
-    await expect(draftPayroll(admin, '2026-05-02', '2026-05-01')).rejects.toThrow('check constraint');
+    await expect(draftPayroll(admin, '2026-05-02', '2026-05-01')).rejects.toThrow(
+      'check constraint',
+    );
 
     const march = attempts.find(({ value }) => value).value;
     expect((await march.preview()).skipped).toEqual({ from: '2026-02-20', to: '2026-02-22' });

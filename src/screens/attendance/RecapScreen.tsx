@@ -67,12 +67,12 @@ export function RecapScreen() {
   const month = monthOf(useToday(), monthsAhead);
   const days = daysIn(month);
   const label = format.month(month.from);
-  const { query, people } = useMonthRecap(month.from);
+  const { query, people, fetchWithDailyHours } = useMonthRecap(month.from);
 
-  const exportMonth = () =>
+  const exportMonth = async () =>
     shareWorkbook(
       `${t('attendance.detail')} ${label}`,
-      recapSheets(people, days, `${company.name} · ${label}`, t),
+      recapSheets(await fetchWithDailyHours(), days, `${company.name} · ${label}`, t),
     );
 
   return (

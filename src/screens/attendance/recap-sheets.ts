@@ -36,14 +36,14 @@ export function recapSheets(
   const lines = people.flatMap((person) =>
     days.flatMap((day, index) => {
       const entry = person.days.get(index + 1);
-      return entry
+      return entry?.hours
         ? [
             [
               person.name,
               { day },
               t(`attendance.status.${entry.status}`),
-              hours(entry.worked),
-              hours(entry.overtime),
+              hours(entry.hours.worked),
+              hours(entry.hours.overtime),
             ],
           ]
         : [];

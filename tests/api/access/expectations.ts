@@ -48,7 +48,7 @@ export const RELATION_READERS = indexByName([
     private.pending_purchase private.pending_advance private.pending_approvals
     private.advance_balances private.deduction_limits private.labour_costs private.listed_payslips
     private.erasures private.member_cards private.exchanges private.daily_hours private.work_days
-    private.computed_work_days private.stored_work_days`,
+    private.computed_work_days private.stored_work_days private.task_totals`,
   ],
 ]);
 
