@@ -9,9 +9,9 @@ import { appSettings, type LocalSupabase } from './supabase/cli';
 
 /** Builds the web app against a local Supabase, and serves it while the work runs. */
 export async function withWebApp<T>(local: LocalSupabase, work: (url: string) => Promise<T>) {
-  const folder = '.local/web';
-  await exportApp(appSettings(local), folder, ['--platform', 'web']);
-  const server = createServer(sirv(folder, { single: true })).listen(0, '127.0.0.1');
+  const outputDirectory = '.local/web';
+  await exportApp(appSettings(local), outputDirectory, ['--platform', 'web']);
+  const server = createServer(sirv(outputDirectory, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   return work(url).finally(() => server.close().closeAllConnections());

@@ -15,7 +15,7 @@ tour('pay', async ({ open, company, shot, words }) => {
   await shot(worker, 'mine-below');
   await shot(worker, 'rejected', /1.500.000/);
   await shot(worker, 'book', words.advances.mine);
-  await shot(worker, 'repaid', /^Rp\s400.000/);
+  await shot(worker, 'repaid', /^Rp\s200.000/);
   await shot(worker, 'days', '/pay/days');
   await shot(worker, 'payslips', '/pay/payslips');
   await shot(worker, 'request', '/advances/new');
