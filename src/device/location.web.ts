@@ -15,6 +15,9 @@ export const readLocationAccess: typeof Phone.readLocationAccess = async () => {
 };
 
 export const askForLocation: typeof Phone.askForLocation = async () => {
+  if ((await readLocationAccess()).foreground === 'granted')
+    return { granted: true, blocked: false };
+
   const failure = await new Promise<GeolocationPositionError | null>((resolve) =>
     navigator.geolocation.getCurrentPosition(() => resolve(null), resolve, { timeout: SECOND }),
   );

@@ -37,6 +37,18 @@ test("an admin cannot read a worker's message by its id", async () => {
   await expect(sendMessage(admin, { id, text: 'halo' })).rejects.toThrow('forbidden');
 });
 
+test("deleting a member removes their chat, and their name from other members' chats", async () => {
+  const { id: companyId, admin, manager, worker } = await newCompany();
+  await sendMessage(worker, { text: 'gaji saya' });
+  await sendMessage(manager, { text: 'jam kerja Budi Santoso' });
+
+  await admin.invoke('delete-member', { companyId, memberId: worker.id });
+
+  const messages = await sql('select * from assistant_messages where company_id = $1', companyId);
+  expect(messages.map((message) => message.member_id)).toEqual([manager.id, manager.id]);
+  expect(JSON.stringify(messages)).not.toContain('Budi');
+});
+
 test('stored answers are removed when their reader loses a permission', async () => {
   const { manager } = await newCompany();
   await callTool(manager, 'projects');
