@@ -74,6 +74,17 @@ end $$;
 create trigger total_posted_cash after insert on public.cash_entries
 referencing new table as posted for each statement execute function private.total_posted_cash();
 
+create function private.refuse_cash_change() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  raise exception 'cash_entries is append-only: call private.reverse_cash instead of %', tg_op;
+end $$;
+
+-- The totals follow inserts only, so an update or delete would leave them wrong.
+create trigger refuse_cash_change
+before delete or update of company_id, direction, amount, category, project_id, date on public.cash_entries
+for each row execute function private.refuse_cash_change();
+
 -- Whole months come from their totals, and the days around them from the entries.
 create function private.cash_sums(company uuid, first_day date, last_day date)
 returns table (direction public.cash_direction, category public.cash_category, project_id uuid, amount bigint)

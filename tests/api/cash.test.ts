@@ -9,7 +9,7 @@ import {
   recordCash,
   voidCash,
 } from '../support/cash';
-import { newCompany } from '../support/company';
+import { newCompany, sql } from '../support/company';
 import { decideExpense, submitExpense } from '../support/expenses';
 import { inDays } from '../support/leave';
 import { runPayroll, setWage, workDays } from '../support/payroll';
@@ -37,6 +37,17 @@ test('an entry that is dated back moves every later balance', async () => {
   expect(await summary('2025-01-01', '2025-01-30')).toMatchObject({ opening: 0, closing: 0 });
   expect(await summary('2025-06-01', '2025-06-30')).toMatchObject({ opening: 1470, closing: 1470 });
 });
+
+test.each([`update cash_entries set date = '2025-01-01'`, 'delete from cash_entries'])(
+  'the database owner cannot run "%s"',
+  async (statement) => {
+    await recordCash(admin, 500);
+
+    await expect(sql(`${statement} where company_id = $1`, company.id)).rejects.toThrow(
+      'append-only',
+    );
+  },
+);
 
 test('a manual entry is posted once and reversed once', async () => {
   const p_id = randomUUID();

@@ -12,11 +12,12 @@ declare
 begin
   insert into public.cash_advances (id, company_id, member_id, amount, note, requested_at)
   values (advance, pg_temp.id('company'), pg_temp.id(who), amount, note, asked);
+  -- Posted first with its past date, so that the decision's own posting is a no-op.
+  perform private.post_cash(decider, 'advance', advance, 'out', amount, 'advances', pg_temp.today() - days_ago)
+  where status = 'approved';
   if status <> 'requested' then
     perform private.decide_advance(decider, advance, status = 'approved', reason);
     update public.cash_advances set decided_at = asked + interval '170 minutes' where id = advance;
-    update public.cash_entries set date = pg_temp.today() - days_ago, created_at = asked + interval '170 minutes'
-    where source_id = advance;
   end if;
 end $$;
 
