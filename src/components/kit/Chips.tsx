@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Inline } from './layout';
+import { Inline, useIsDesk } from './layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -33,8 +33,14 @@ export function Chip({ label, chosen, onPress, icon }: ChipProps) {
   );
 }
 
-/** Scrolls sideways, past the page's margins. */
+/** Scrolls horizontally on a phone. On a wide screen it wraps, since a mouse cannot swipe. */
 export function Chips({ children }: { children: ReactNode }) {
+  if (useIsDesk())
+    return (
+      <Inline gap={1} style={styles.wrapped}>
+        {children}
+      </Inline>
+    );
   return (
     <ScrollView
       horizontal
@@ -51,6 +57,7 @@ export function Chips({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -theme.space(2) },
   chips: { gap: theme.space(1), paddingHorizontal: theme.space(2) },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   target: { minHeight: theme.target, justifyContent: 'center' },
   chip: {
     minHeight: 38,

@@ -44,4 +44,10 @@ export const invoicesRoutes = {
   },
   newBill: { path: 'bills/new', title: 'invoices.bill.add', screen: NewBillScreen, needs },
   bill: { path: 'bills/:invoiceId', title: 'invoices.bill.one', screen: BillScreen, needs },
+  editBill: {
+    path: 'bills/:invoiceId/edit',
+    title: 'common.edit',
+    screen: EditInvoiceScreen,
+    needs,
+  },
 } satisfies RouteTable;

@@ -57,7 +57,7 @@ export function InvoiceDetail({ kind, invoiceId }: Props & { kind: InvoiceKind }
           <IconButton
             icon="create-outline"
             label={t('common.edit')}
-            onPress={() => open('editInvoice', { invoiceId })}
+            onPress={() => open(data.kind === 'bill' ? 'editBill' : 'editInvoice', { invoiceId })}
           />
         )
       }
