@@ -17,6 +17,7 @@ create table public.project_notes (
 );
 create index on public.project_notes (project_id, written_at);
 create index on public.project_notes (project_id, report_date, written_at) where report_date is not null;
+create index on public.project_notes using gin (lower(text) extensions.gin_trgm_ops) where report_date is not null;
 create index on public.project_notes (task_id, written_at) where task_id is not null;
 
 alter table public.project_notes enable row level security;

@@ -172,7 +172,8 @@ return json_build_object('year', year, 'days', (
       c, greatest(l.from_date, make_date(year, 1, 1)), least(l.to_date, make_date(year, 12, 31))
     )), 0)
     from public.leave_requests l
-    where l.member_id = (member).id and l.kind = each_kind and l.status = 'approved' and l.to_date >= make_date(year, 1, 1)
+    where l.member_id = (member).id and l.kind = each_kind and l.status = 'approved'
+      and l.to_date >= make_date(year, 1, 1) and l.from_date <= make_date(year, 12, 31)
   ))
   from unnest(enum_range(null::public.leave_kind)) each_kind, public.companies c
   where c.id = (member).company_id
