@@ -98,3 +98,20 @@ test("a worker is kept out of the manager's screens, and the next user sees thei
   await signIn(page, company.manager.email);
   await expect(tab(page, 'Peta')).toBeVisible();
 });
+
+test("a selfie requested before the camera's first frame waits for it", async ({
+  company,
+  open,
+}) => {
+  const worker = await open(company.worker);
+  await button(worker, 'Add a selfie').click();
+  const video = worker.locator('video');
+  await video.evaluate((element) => {
+    Object.defineProperty(element, 'readyState', { value: 0, configurable: true });
+  });
+
+  await button(worker, 'Take photo').click();
+  await video.evaluate((element) => delete element.readyState);
+
+  await expect(button(worker, 'Use this photo')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button, Cover, Empty, Screen, Spinner, Text } from '@/components/kit';
+import { takePicture } from '@/device/camera';
 import { shrinkPhoto } from '@/device/photos';
 import { canOpenSystemSettings, openSystemSettings } from '@/device/system-settings';
 import { useT } from '@/locales';
@@ -22,10 +23,9 @@ export function SelfieCamera({ photo, onChange, onClose }: Props) {
   const [state, setState] = useState<'starting' | 'ready' | 'broken'>('starting');
   const isUnavailable = state === 'broken' || permission?.granted === false;
 
-  async function take() {
-    const shot = await camera.current?.takePictureAsync({ shutterSound: false });
-    if (!shot) return;
-    onChange(await shrinkPhoto(shot, SELFIE_PX));
+  async function takeSelfie() {
+    if (!camera.current) return;
+    onChange(await shrinkPhoto(await takePicture(camera.current), SELFIE_PX));
     setState('starting');
   }
 
@@ -46,7 +46,7 @@ export function SelfieCamera({ photo, onChange, onClose }: Props) {
       icon="camera"
       label={t('clock.selfie.take')}
       disabled={state !== 'ready'}
-      onPress={take}
+      onPress={takeSelfie}
     />
   );
 
