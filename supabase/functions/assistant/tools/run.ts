@@ -5,7 +5,7 @@ import type { Caller } from '../caller.ts';
 import { period } from './arguments.ts';
 import { toolNamed } from './index.ts';
 import { type Answer, type Argument, type Asking, type Tool, Unclear } from './tool.ts';
-import { datesText, leftOut, noAccess } from './wording.ts';
+import { datesText, joinLines, leftOut, noAccess } from './wording.ts';
 
 /** For a tool that knows no dates. */
 const unusablePeriod: ReturnType<typeof period<undefined>> = {
@@ -111,7 +111,7 @@ export async function runCalls(
   return {
     ...Object.assign({}, ...results.map(({ reply }) => reply).reverse()),
     text: paragraphs
-      .map((lines) => lines.filter(Boolean).join('\n'))
+      .map((lines) => joinLines(...lines))
       .filter(Boolean)
       .join('\n\n'),
     tables: tables.length > 0 ? tables : undefined,
